@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { normalizeCode } from './user';
+
+export const MEMBER_ROLES = ['owner', 'member'] as const;
+export type MemberRole = (typeof MEMBER_ROLES)[number];
+
+export interface Member {
+  userId: string;
+  displayName: string;
+  role: MemberRole;
+  joinedAt: string;
+  /** False after the member left or was revoked; their priorities and ratings are then hidden. */
+  isActive: boolean;
+}
+
+export const INVITATION_CODE_LENGTH = 8;
+/** Excludes 0, O, 1, I and L, which are easy to misread. */
+export const INVITATION_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const INVITATION_LIFETIME_DAYS = 7;
+
+export const invitationCodeSchema = z
+  .string()
+  .overwrite(normalizeCode)
+  .length(INVITATION_CODE_LENGTH)
+  .regex(/^[A-Z0-9]+$/);
+
+export const INVITATION_STATES = ['pending', 'used', 'revoked', 'expired'] as const;
+export type InvitationState = (typeof INVITATION_STATES)[number];
+
+export interface Invitation {
+  id: string;
+  searchId: string;
+  code: string;
+  /** The page to share: `PUBLIC_URL/join/CODE`. */
+  url: string;
+  expiresAt: string;
+  state: InvitationState;
+  usedBy: string | null;
+}
