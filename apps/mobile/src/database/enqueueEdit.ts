@@ -1,0 +1,60 @@
+import { and, eq, inArray } from 'drizzle-orm';
+
+import type { PendingRecordType } from './localRecords';
+import type { Database } from './openDatabase';
+import { pendingChanges } from './schema';
+
+interface EditedRecord {
+  recordType: PendingRecordType;
+  recordId: string;
+  visitId?: string;
+}
+
+interface FieldsUpdate extends EditedRecord {
+  operation: 'update';
+  fields: Readonly<Record<string, unknown>>;
+  /** For `pros`, `cons` and `notes`: the text when the editor was opened. */
+  baseValues?: Readonly<Record<string, string | undefined>>;
+  updatedAt: number;
+}
+
+/** What the server must be told about a local write. */
+export type LocalEdit = (EditedRecord & { operation: 'create' | 'delete' }) | FieldsUpdate;
+
+/** Replaces each field's entry. The new one gets the next `sequence` and the first `baseValue`. */
+function enqueueFieldsUpdate(database: Database, searchId: string, update: FieldsUpdate): void {
+  const { fields, baseValues, ...entry } = update;
+  const replacedEntries = database
+    .delete(pendingChanges)
+    .where(
+      and(
+        eq(pendingChanges.searchId, searchId),
+        eq(pendingChanges.recordType, entry.recordType),
+        eq(pendingChanges.recordId, entry.recordId),
+        eq(pendingChanges.operation, 'update'),
+        inArray(pendingChanges.field, Object.keys(fields)),
+      ),
+    )
+    .returning({ field: pendingChanges.field, baseValue: pendingChanges.baseValue })
+    .all();
+
+  const entries = Object.entries(fields).map(([field, value]) => {
+    const replacedEntry = replacedEntries.find((replaced) => replaced.field === field);
+    const baseValue = replacedEntry?.baseValue ?? baseValues?.[field];
+    return { ...entry, searchId, field, value, baseValue };
+  });
+  database.insert(pendingChanges).values(entries).run();
+}
+
+/** Adds `edit` to the push queue. The caller opens the transaction. */
+export function enqueueEdit(database: Database, searchId: string, edit: LocalEdit): void {
+  if (edit.operation === 'update') {
+    enqueueFieldsUpdate(database, searchId, edit);
+  } else {
+    database
+      .insert(pendingChanges)
+      .values({ ...edit, searchId })
+      .onConflictDoNothing()
+      .run();
+  }
+}

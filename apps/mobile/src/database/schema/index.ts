@@ -1,0 +1,4 @@
+export * from './articles';
+export * from './device';
+export * from './notebook';
+export * from './sync';

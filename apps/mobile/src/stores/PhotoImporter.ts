@@ -1,0 +1,101 @@
+import { MAX_PHOTOS_PER_VISIT } from '@property-visit-notes/domain';
+
+import type { ImportedPhoto, PhotoTarget } from '../database/localRecords';
+import type { PhotoImportFailure } from '../services/PhotoFiles';
+import type { StoreServices } from '../services/StoreServices';
+import type { DeviceStore } from './DeviceStore';
+import type { NotebookStore } from './NotebookStore';
+
+export type PhotoSource = 'camera' | 'gallery';
+export type PhotoAdditionFailure = PhotoImportFailure | 'limitReached';
+
+export type PhotoAdditionResult =
+  /** `failures` has one entry for each picked photo that was not added. */
+  | { status: 'picked'; addedCount: number; failures: PhotoAdditionFailure[] }
+  | { status: 'cancelled' | 'denied' | 'failed' | 'limitReached' };
+
+/** Takes photos from the camera or the gallery into a visit or a saved draft. */
+export class PhotoImporter {
+  constructor(
+    private readonly services: Pick<
+      StoreServices,
+      'clock' | 'createId' | 'photoFiles' | 'photoPicker'
+    >,
+    private readonly device: DeviceStore,
+    private readonly notebook: NotebookStore,
+  ) {}
+
+  async addPhotos(target: PhotoTarget, source: PhotoSource): Promise<PhotoAdditionResult> {
+    const remainingCount = this.getRemainingCount(target);
+    if (remainingCount <= 0) return { status: 'limitReached' };
+
+    const { photoPicker } = this.services;
+    this.device.updateState({ pendingPhotoTarget: target });
+    const pickResult = await (source === 'camera'
+      ? photoPicker.takePhoto()
+      : photoPicker.pickFromGallery(remainingCount));
+    this.device.updateState({ pendingPhotoTarget: null });
+
+    return pickResult.status === 'picked' ? this.importPhotos(target, pickResult.uris) : pickResult;
+  }
+
+  /** Adds the photos that were picked while Android had destroyed the app. */
+  async recoverPendingPhotos(): Promise<void> {
+    const target = this.device.state.pendingPhotoTarget;
+    if (!target) return;
+    this.device.updateState({ pendingPhotoTarget: null });
+    await this.importPhotos(target, await this.services.photoPicker.getPendingUris());
+  }
+
+  // One photo at a time: each is decoded at full size, and is safe as soon as it is imported.
+  private async importPhotos(target: PhotoTarget, uris: string[]): Promise<PhotoAdditionResult> {
+    const pickedAt = this.services.clock.getTime();
+    const failures: PhotoAdditionFailure[] = [];
+    for (const [index, uri] of uris.entries()) {
+      // Photos sort by takenAt, so adding the index keeps the order of the selection.
+      const failure = await this.importPhoto(target, uri, new Date(pickedAt + index).toISOString());
+      if (failure) failures.push(failure);
+    }
+    return { status: 'picked', addedCount: uris.length - failures.length, failures };
+  }
+
+  private async importPhoto(
+    target: PhotoTarget,
+    sourceUri: string,
+    takenAt: string,
+  ): Promise<PhotoAdditionFailure | null> {
+    const { createId, photoFiles } = this.services;
+    const id = createId();
+    const localUri = `${id}.jpg`;
+    const result = await photoFiles.importPhoto(sourceUri, localUri);
+    if (!result.ok) return result.failure;
+
+    if (this.getRemainingCount(target) <= 0) {
+      await photoFiles.deleteFile(localUri);
+      return 'limitReached';
+    }
+    this.attachPhoto(target, { id, localUri, width: result.width, height: result.height, takenAt });
+    return null;
+  }
+
+  private attachPhoto({ searchId, visitId, isDraft }: PhotoTarget, photo: ImportedPhoto): void {
+    const search = this.notebook.getSearch(searchId);
+    const draft = isDraft ? search?.drafts.byVisitId.get(visitId) : undefined;
+    if (draft) {
+      search?.drafts.saveDraft({ ...draft, addedPhotos: [...draft.addedPhotos, photo] });
+    } else {
+      // Also reached when the draft was submitted while this photo was being compressed.
+      search?.photos.addPhoto(visitId, photo);
+    }
+  }
+
+  /** Returns 0 when the target no longer exists. */
+  private getRemainingCount({ searchId, visitId, isDraft }: PhotoTarget): number {
+    const search = this.notebook.getSearch(searchId);
+    if (!search) return 0;
+    const draft = isDraft ? search.drafts.byVisitId.get(visitId) : undefined;
+    if (draft) return MAX_PHOTOS_PER_VISIT - search.drafts.listDraftPhotos(draft).length;
+    if (!search.visits.byId.has(visitId)) return 0;
+    return MAX_PHOTOS_PER_VISIT - search.photos.listPhotos(visitId).length;
+  }
+}

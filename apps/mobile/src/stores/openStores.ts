@@ -1,0 +1,23 @@
+import { loadSearches } from '../database/loadSearches';
+import { openDatabase } from '../database/openDatabase';
+import type { StoreServices } from '../services/StoreServices';
+import { DeviceStore } from './DeviceStore';
+import { NotebookStore } from './NotebookStore';
+import { PhotoImporter } from './PhotoImporter';
+
+export interface Stores {
+  device: DeviceStore;
+  notebook: NotebookStore;
+  photoImporter: PhotoImporter;
+}
+
+/** Migrates the local database and loads it. It makes no request and starts no timer. */
+export async function openStores(services: StoreServices): Promise<Stores> {
+  const database = await openDatabase(services.sqliteExecutor);
+  const device = new DeviceStore(database, services);
+  const notebook = new NotebookStore(database, services, device);
+  for (const changes of loadSearches(database)) notebook.applyChanges(changes);
+  await notebook.deleteOrphanedFiles();
+
+  return { device, notebook, photoImporter: new PhotoImporter(services, device, notebook) };
+}

@@ -1,0 +1,1 @@
+export { buildSearchFields, buildVisitFields } from '../../../../packages/domain/test/factories';
