@@ -1,4 +1,5 @@
 export * from './errors';
+export * from './merge';
 export * from './records';
 export * from './requests';
 export * from './responses';

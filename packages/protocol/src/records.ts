@@ -142,3 +142,12 @@ export const tombstoneSchema = z.object({
   recordId: z.string(),
 });
 export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+export const articleSchema = z.object({
+  id: z.string(),
+  locale: localeSchema,
+  stage: z.enum(ARTICLE_STAGES),
+  title: z.string(),
+  bodyMarkdown: z.string(),
+  publishedAt: z.string(),
+}) satisfies z.ZodType<Article>;

@@ -19,6 +19,9 @@ import {
 import { z } from 'zod';
 
 export const MAX_JSON_BODY_BYTES = 1024 * 1024;
+/** Bounds the keys of one visit's checklist, which the server does not know by name. */
+export const MAX_CHECKLIST_ITEMS = 100;
+export const MAX_PENDING_INVITATIONS = 20;
 
 export const signInCodeRequestSchema = z.object({ email: emailSchema, locale: localeSchema });
 export const sessionRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });

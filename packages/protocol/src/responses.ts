@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  articleSchema,
   criterionSchema,
   memberSchema,
   photoSchema,
@@ -47,3 +48,4 @@ export type RemoteChanges = z.infer<typeof remoteChangesSchema>;
 export const uploadUrlSchema = z.object({ url: z.string() });
 export const downloadUrlsSchema = z.object({ url: z.string(), thumbnailUrl: z.string() });
 export const redemptionSchema = z.object({ searchId: z.string() });
+export const articleListSchema = z.array(articleSchema);
