@@ -1,0 +1,6 @@
+export { type ColorName, getScoreColorName } from './colors';
+export { createThemedStyles } from './createThemedStyles';
+export * from './metrics';
+export * from './navigationOptions';
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export * from './typography';
