@@ -1,4 +1,10 @@
-import { DEFAULT_VISIT_FIELDS, type SearchFields, type Visit, type VisitFields } from '../src';
+import {
+  DEFAULT_VISIT_FIELDS,
+  type SearchFields,
+  type Visit,
+  type VisitFields,
+  type VisitFormValues,
+} from '../src';
 
 export function buildSearchFields(overrides: Partial<SearchFields> = {}): SearchFields {
   return {
@@ -35,6 +41,25 @@ export function buildVisit(overrides: Partial<Visit> = {}): Visit {
     checklist: {},
     textConflicts: [],
     updatedAt: 0,
+    ...overrides,
+  };
+}
+
+/** Returns the fields of `buildVisitFields` as they are typed in the Visit editor. */
+export function buildVisitFormValues(overrides: Partial<VisitFormValues> = {}): VisitFormValues {
+  return {
+    ...buildVisitFields(),
+    price: '245000',
+    areaM2: '48',
+    floor: '3',
+    rooms: '2',
+    bedrooms: '',
+    contactName: '',
+    contactPhone: '',
+    listingUrl: '',
+    monthlyCharges: '',
+    annualPropertyTax: '',
+    renovationCost: '',
     ...overrides,
   };
 }

@@ -4,6 +4,7 @@ import {
   type RankedVisit,
   rankVisits,
   type RatingsByVisitId,
+  UNSCORED,
   type VisitScore,
   type WeightsByCriterionId,
 } from '@property-visit-notes/domain';
@@ -16,8 +17,6 @@ import type { VisitStore } from './VisitStore';
 
 /** Contains a character that no user id has. */
 export const EVERYONE_PROFILE_ID = '*everyone';
-
-const UNSCORED = averageVisitScores([]);
 
 /** The scores of a search from one point of view. They are computed, and never stored. */
 export interface ScoreProfile {

@@ -1,1 +1,17 @@
-export { buildSearchFields, buildVisitFields } from '../../../../packages/domain/test/factories';
+import { buildVisitFormValues } from '../../../../packages/domain/test/factories';
+import type { VisitDraft } from '../../src/database/localRecords';
+
+export * from '../../../../packages/domain/test/factories';
+
+export function buildDraft(overrides: Partial<VisitDraft> = {}): VisitDraft {
+  return {
+    visitId: 'draft',
+    isNewVisit: true,
+    values: buildVisitFormValues(),
+    baseValues: buildVisitFormValues(),
+    changedStars: {},
+    addedPhotos: [],
+    removedPhotoIds: [],
+    ...overrides,
+  };
+}

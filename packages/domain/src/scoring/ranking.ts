@@ -14,7 +14,10 @@ export interface RankedVisit {
 const UNSCORED_SORT_VALUE = -1;
 
 // The id breaks the last tie, so every phone shows the same order.
-function compareByLatestDate({ visit: left }: RankedVisit, { visit: right }: RankedVisit): number {
+export function compareByLatestDate(
+  { visit: left }: RankedVisit,
+  { visit: right }: RankedVisit,
+): number {
   if (left.visitedAt !== right.visitedAt) return left.visitedAt > right.visitedAt ? -1 : 1;
   return left.id < right.id ? -1 : 1;
 }

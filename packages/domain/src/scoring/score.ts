@@ -1,4 +1,4 @@
-import { meanBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import type { WeightsByCriterionId } from '../entities/criterion';
 import type { RatingsByCriterionId } from '../entities/rating';
@@ -30,6 +30,15 @@ export interface VisitScore {
   memberCount: number;
 }
 
+export const UNSCORED: VisitScore = {
+  unroundedScore: null,
+  score: null,
+  ratedCount: 0,
+  criterionCount: 0,
+  isProvisional: false,
+  memberCount: 0,
+};
+
 /** Returns the criteria that count toward a score: those with a weight above 0. */
 export function listWeightedCriteria(weights: WeightsByCriterionId): WeightedCriterion[] {
   return Object.entries(weights)
@@ -60,6 +69,11 @@ export function computeScoreFromSums(weightedStarSum: number, weightSum: number)
   return weightSum === 0 ? null : (POINTS_PER_STAR * weightedStarSum) / weightSum;
 }
 
+/** True when a score exists and is not provisional: at least half of `totalWeight` is rated. */
+export function hasEnoughRatedWeight(weightSum: number, totalWeight: number): boolean {
+  return weightSum > 0 && weightSum * 2 >= totalWeight;
+}
+
 /** Returns a function that scores any number of visits under one set of `weights`. */
 export function createVisitScorer(
   weights: WeightsByCriterionId,
@@ -76,7 +90,7 @@ export function createVisitScorer(
       score: hasScore ? Math.round(unroundedScore) : null,
       ratedCount,
       criterionCount: weightedCriteria.length,
-      isProvisional: hasScore && weightSum * 2 < totalWeight,
+      isProvisional: hasScore && !hasEnoughRatedWeight(weightSum, totalWeight),
       memberCount: hasScore ? 1 : 0,
     };
   };
@@ -106,16 +120,23 @@ const MEAN_SCORE_PRECISION = 1e9;
  * all of them are. `ratedCount` and `criterionCount` are summed over the same members.
  */
 export function averageVisitScores(memberScores: readonly VisitScore[]): VisitScore {
-  const scores = memberScores.filter(({ score }) => score !== null);
-  const hasScore = scores.length > 0;
-  const meanScore = meanBy(scores, ({ unroundedScore }) => unroundedScore ?? 0);
-  const unroundedScore = Math.round(meanScore * MEAN_SCORE_PRECISION) / MEAN_SCORE_PRECISION;
-  return {
-    unroundedScore: hasScore ? unroundedScore : null,
-    score: hasScore ? Math.round(unroundedScore) : null,
-    ratedCount: sumBy(scores, ({ ratedCount }) => ratedCount),
-    criterionCount: sumBy(scores, ({ criterionCount }) => criterionCount),
-    isProvisional: hasScore && scores.every(({ isProvisional }) => isProvisional),
-    memberCount: scores.length,
-  };
+  let scoreSum = 0;
+  let memberCount = 0;
+  let ratedCount = 0;
+  let criterionCount = 0;
+  let isProvisional = true;
+  for (const memberScore of memberScores) {
+    if (memberScore.unroundedScore === null) continue;
+    scoreSum += memberScore.unroundedScore;
+    memberCount += 1;
+    ratedCount += memberScore.ratedCount;
+    criterionCount += memberScore.criterionCount;
+    isProvisional &&= memberScore.isProvisional;
+  }
+  if (memberCount === 0) return UNSCORED;
+
+  const unroundedScore =
+    Math.round((scoreSum / memberCount) * MEAN_SCORE_PRECISION) / MEAN_SCORE_PRECISION;
+  const score = Math.round(unroundedScore);
+  return { unroundedScore, score, ratedCount, criterionCount, isProvisional, memberCount };
 }
