@@ -1,0 +1,59 @@
+import type { SearchFields } from '../entities/search';
+import { getDefaultListingType, type VisitFields } from '../entities/visit';
+import { PURCHASE_COST_RATES } from './purchaseCostRates';
+import { computePurchaseCosts } from './purchaseCosts';
+
+type VisitAmounts = Pick<
+  VisitFields,
+  'listingType' | 'price' | 'monthlyCharges' | 'areChargesIncluded' | 'renovationCost'
+>;
+
+export type VisitTotalCost =
+  /** `amount` is the price, `purchaseFees` and the renovation cost. */
+  | { listingType: 'sale'; amount: number; purchaseFees: number }
+  /** `amount` is the monthly rent with charges. */
+  | { listingType: 'rent'; amount: number };
+
+function computeRentWithCharges(visit: VisitAmounts): number {
+  return visit.areChargesIncluded ? visit.price : visit.price + (visit.monthlyCharges ?? 0);
+}
+
+/**
+ * Returns null for a sale that is not a purchase in euros, since the fees are the French estimate
+ * for an existing home. They are rounded to whole euros so that the displayed items add up.
+ */
+export function computeVisitTotalCost(
+  visit: VisitAmounts,
+  search: Pick<SearchFields, 'goal' | 'currency'>,
+): VisitTotalCost | null {
+  if (visit.listingType === 'rent') {
+    return { listingType: 'rent', amount: computeRentWithCharges(visit) };
+  }
+  if (search.goal === 'sell' || search.currency !== 'EUR') return null;
+
+  const { totalCost } = computePurchaseCosts({
+    price: visit.price,
+    isNewBuild: false,
+    departmentRatePercent: PURCHASE_COST_RATES.departmentRatesPercent.standard,
+  });
+  const purchaseFees = Math.round(totalCost);
+  const amount = visit.price + purchaseFees + (visit.renovationCost ?? 0);
+  return { listingType: 'sale', amount, purchaseFees };
+}
+
+/**
+ * Returns by how much a sale's price, or a rent with charges, exceeds the budget. Returns null within
+ * the budget, without one, in a sell search, and when `listingType` does not match the goal.
+ */
+export function computeOverBudgetAmount(
+  visit: VisitAmounts,
+  { goal, budget }: Pick<SearchFields, 'goal' | 'budget'>,
+): number | null {
+  if (budget === null || goal === 'sell') return null;
+  if (visit.listingType !== getDefaultListingType(goal)) return null;
+
+  const cost = visit.listingType === 'rent' ? computeRentWithCharges(visit) : visit.price;
+  // Rounding to cents keeps floating-point error from exceeding a budget that is met exactly.
+  const excessCents = Math.round((cost - budget) * 100);
+  return excessCents > 0 ? excessCents / 100 : null;
+}
