@@ -1,0 +1,80 @@
+import type { SeedTopic } from '../SeedTopic';
+
+export const diagnosticsTopic: SeedTopic = {
+  slug: 'diagnostics',
+  stage: 'before',
+  en: {
+    title: 'Read the surveys before you go',
+    bodyMarkdown: `
+Ten minutes with the *diagnostics* tell you where to look, and sometimes save the trip.
+
+## Ask when you book
+
+Have the agent email the whole file, not just the energy letter. Check the address and the date of each report, then go straight to its conclusions and to the list of rooms the surveyor could not enter.
+
+| Report | Needed when | Valid for a sale |
+| --- | --- | --- |
+| Energy (DPE) | Nearly always | 10 years |
+| Lead | Built before 1949 | 1 year, if lead is found |
+| Gas, wiring | Over 15 years old | 3 years |
+| Risks | In a risk zone | 6 months |
+| Termites | In a listed zone | 6 months |
+
+A building permit from before July 1997 also calls for an asbestos report. For a rental, gas and wiring reports last six years, and the asbestos report is available on request.
+
+## Four things to catch
+
+- **An old DPE.** Any report made before July 2021 has expired.
+- **A house rated E, F or G.** Its seller must also provide an energy audit. Read the suggested works before you fall for the garden.
+- **The risk statement.** Where one is required, it is due at the first visit. If it mentions flooding, ask when water last came in.
+- **A septic tank.** The inspection must be under three years old. If the system fails, repairs are due within a year of the sale, so get a quote first.
+
+## Turn findings into questions
+
+A fault in a report is rarely a reason to walk away. It is a cost to put a figure on. Pick the three that worry you most and copy them into your notes for the visit. On the day, stand in front of each one and ask: has this been repaired, and may I see the invoice?
+
+> The surveys are not a structural inspection. The roof and the walls still need your own eyes.
+
+## Sources
+
+These rules apply to France. From Service-Public.fr, in French, as of 5 December 2026: [DPE](https://www.service-public.fr/particuliers/vosdroits/F16096), [energy audit](https://www.service-public.fr/particuliers/vosdroits/F37110), [asbestos](https://www.service-public.fr/particuliers/vosdroits/F742), [lead](https://www.service-public.fr/particuliers/vosdroits/F1142), [gas](https://www.service-public.fr/particuliers/vosdroits/F17337), [wiring](https://www.service-public.fr/particuliers/vosdroits/F18692), [risks](https://www.service-public.fr/particuliers/vosdroits/F12239), [termites](https://www.service-public.fr/particuliers/vosdroits/F3150), [drainage](https://www.service-public.fr/particuliers/vosdroits/F31685) and [rental surveys](https://www.service-public.fr/particuliers/vosdroits/F33463).
+`,
+  },
+  fr: {
+    title: 'Lire les diagnostics avant de visiter',
+    bodyMarkdown: `
+Dix minutes de lecture vous disent où regarder, et vous épargnent parfois le déplacement.
+
+## Réclamez-les dès le rendez-vous
+
+Faites-vous envoyer le dossier complet, pas seulement l’étiquette énergie. Vérifiez l’adresse et la date de chaque rapport, puis allez droit aux conclusions et à la liste des pièces que le diagnostiqueur n’a pas pu voir.
+
+| Rapport | Exigé | Validité (vente) |
+| --- | --- | --- |
+| DPE | Presque toujours | 10 ans |
+| Plomb | Bâti avant 1949 | 1 an, s’il y en a |
+| Gaz, électricité | Au-delà de 15 ans | 3 ans |
+| Risques | En zone à risque | 6 mois |
+| Termites | En zone délimitée | 6 mois |
+
+Un permis de construire antérieur à juillet 1997 impose aussi un état d’amiante. En location, celui-ci se consulte sur demande, et les diagnostics gaz et électricité valent six ans.
+
+## Quatre points à ne pas manquer
+
+- **Un DPE ancien.** S’il date d’avant juillet 2021, il est périmé.
+- **Une maison classée E, F ou G.** Le vendeur doit fournir en plus un audit énergétique. Lisez les travaux proposés avant de craquer pour le jardin.
+- **L’état des risques.** Lorsqu’il est exigé, il vous est dû dès la première visite. S’il parle d’inondation, demandez quand l’eau est entrée pour la dernière fois.
+- **Une fosse septique.** Le contrôle doit avoir moins de trois ans. En cas de non-conformité, les travaux sont à faire dans l’année suivant la vente : chiffrez-les d’abord.
+
+## Tirez-en vos questions
+
+Une anomalie justifie rarement de renoncer ; elle se chiffre. Retenez les trois qui vous inquiètent le plus et recopiez-les dans vos notes. Le jour venu, arrêtez-vous devant chacune : est-ce réparé, et peut-on voir la facture ?
+
+> Les diagnostics ne sont pas une expertise du bâti. Pour le toit et les murs, il faudra ouvrir l’œil.
+
+## Sources
+
+Ces règles s’appliquent en France. D’après Service-Public.fr, au 5 décembre 2026 : [DPE](https://www.service-public.fr/particuliers/vosdroits/F16096), [audit énergétique](https://www.service-public.fr/particuliers/vosdroits/F37110), [amiante](https://www.service-public.fr/particuliers/vosdroits/F742), [plomb](https://www.service-public.fr/particuliers/vosdroits/F1142), [gaz](https://www.service-public.fr/particuliers/vosdroits/F17337), [électricité](https://www.service-public.fr/particuliers/vosdroits/F18692), [risques](https://www.service-public.fr/particuliers/vosdroits/F12239), [termites](https://www.service-public.fr/particuliers/vosdroits/F3150), [assainissement](https://www.service-public.fr/particuliers/vosdroits/F31685) et [diagnostics en location](https://www.service-public.fr/particuliers/vosdroits/F33463).
+`,
+  },
+};
