@@ -1,3 +1,9 @@
+CREATE TABLE `articleLists` (
+	`locale` text PRIMARY KEY NOT NULL,
+	`etag` text,
+	`articles` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `deviceState` (
 	`localUserId` text PRIMARY KEY NOT NULL,
 	`account` text,
