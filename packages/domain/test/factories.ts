@@ -1,4 +1,5 @@
 import {
+  type Article,
   DEFAULT_VISIT_FIELDS,
   type SearchFields,
   type Visit,
@@ -60,6 +61,18 @@ export function buildVisitFormValues(overrides: Partial<VisitFormValues> = {}): 
     monthlyCharges: '',
     annualPropertyTax: '',
     renovationCost: '',
+    ...overrides,
+  };
+}
+
+export function buildArticle(overrides: Partial<Article> = {}): Article {
+  return {
+    id: 'moving-day',
+    locale: 'en',
+    stage: 'before',
+    title: 'Planning the move',
+    bodyMarkdown: 'Book the van early.',
+    publishedAt: '2027-01-02T09:00:00.000Z',
     ...overrides,
   };
 }
