@@ -36,10 +36,13 @@ test('publishes the articles so that newest first is the reading order', () => {
   expect([...new Set(dates)].sort().reverse()).toEqual(dates);
 });
 
-test.each(SEED_ARTICLES)('$id has 300 to 500 words', ({ bodyMarkdown }) => {
-  expect(countWords(bodyMarkdown)).toBeGreaterThanOrEqual(300);
-  expect(countWords(bodyMarkdown)).toBeLessThanOrEqual(500);
-});
+test.each(SEED_ARTICLES)(
+  '$id has 300 to 500 words, with or without its sources',
+  ({ bodyMarkdown }) => {
+    expect(countWords(bodyMarkdown.replace(/## Source[^]*/, ''))).toBeGreaterThanOrEqual(300);
+    expect(countWords(bodyMarkdown)).toBeLessThanOrEqual(500);
+  },
+);
 
 test.each(SEED_ARTICLES)(
   '$id opens with a summary of at most 110 characters',

@@ -27,6 +27,8 @@ Go from the oldest to the newest, and mark every mention of the roof, the façad
 
 Look as well for lawsuits, repeated leaks and frequent changes of managing agent. Then set the arrears against the yearly budget: when many owners do not pay, repairs stall.
 
+Ask to speak to a member of the *conseil syndical*, the owners’ committee. Ten minutes on the phone will tell you what is coming at the next meeting.
+
 ## Who pays for voted works
 
 The building bills whoever owns the flat **when each payment falls due**, even if the vote came before the sale. Ask for the payment schedule. If the seller offers to cover the cost, ask the notary to put that in the contract.
@@ -68,6 +70,8 @@ Tant que les pièces essentielles manquent, votre délai de rétractation ne cou
 Lisez-les du plus ancien au plus récent, en surlignant toiture, ravalement, ascenseur, chaudière et canalisations. Des travaux reportés d’année en année n’ont pas disparu : ils vous attendent.
 
 Guettez aussi les procédures, les fuites à répétition, la valse des syndics. Rapportez enfin les impayés au budget annuel : quand trop de copropriétaires ne paient plus, l’entretien s’arrête.
+
+Demandez à parler à un membre du conseil syndical. En dix minutes au téléphone, vous saurez ce qui se prépare pour la prochaine assemblée.
 
 ## Qui paie les travaux votés
 

@@ -39,6 +39,8 @@ The *état des lieux* decides what you will pay for when you leave. Do it in day
 
 Missed something? You have **10 days** to ask for a correction, and the first month of the heating season for the heating. Ask in writing, with photos.
 
+Keep the lease, the inventory and those photos together, somewhere you will still find them in five years.
+
 ## Sources
 
 These rules apply to France. From Service-Public.fr, in French, as of 5 December 2026: [rent control](https://www.service-public.fr/particuliers/vosdroits/F1314), [floor area](https://www.service-public.fr/particuliers/vosdroits/F920), [the deposit](https://www.service-public.fr/particuliers/vosdroits/F31269), [agency fees](https://www.service-public.fr/particuliers/vosdroits/F375) and [the inventory](https://www.service-public.fr/particuliers/vosdroits/F31270).
@@ -79,6 +81,8 @@ C’est lui qui décidera des retenues à la sortie. Faites-le de jour, avant l�
 4. Relisez tout avant de signer, et repartez avec votre exemplaire.
 
 Un oubli ? Vous avez **10 jours** pour demander à le compléter et, pour le chauffage, le premier mois de la période de chauffe. Faites-le par écrit, photos à l’appui.
+
+Rangez ensemble le bail, l’état des lieux et ces photos, là où vous saurez les retrouver dans cinq ans.
 
 ## Sources
 

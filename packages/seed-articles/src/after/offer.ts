@@ -18,6 +18,8 @@ Put it in writing, with the property, the price, the date and the day the offer 
 
 The *compromis* or *promesse de vente* sets the terms of the sale. A deposit of 5 to 10% is usual. Ask for the draft a few days ahead, and take your questions to the notary.
 
+Check that it lists everything you were promised, from the fitted kitchen to the cellar, and that the completion date suits your own move. This is the time to correct it.
+
 As a private buyer you then have **10 calendar days** to withdraw by registered letter. They run from the day after the notice is first presented, not from the day you collect it. Use them to reread the surveys and firm up your quotes.
 
 ## The loan
@@ -53,6 +55,8 @@ Faites-la par écrit : désignation du bien, prix, date et durée de validité. 
 ## Le compromis ou la promesse
 
 L’avant-contrat fixe les conditions de la vente. L’usage est de verser 5 à 10 % du prix. Demandez le projet quelques jours avant, et soumettez vos questions au notaire.
+
+Vérifiez qu’il reprend tout ce qui vous a été promis, de la cuisine équipée à la cave, et que la date de signature s’accorde avec votre déménagement. C’est maintenant qu’il se corrige.
 
 L’acheteur non professionnel dispose ensuite de **10 jours calendaires** pour se rétracter par lettre recommandée. Le délai part du lendemain de la première présentation du courrier, et non du jour où vous le retirez. Profitez-en pour relire les diagnostics et confirmer vos devis.
 

@@ -14,6 +14,8 @@ In France, all your loan repayments, **insurance included**, must normally stay 
 
 That is the bank’s limit, not a target. Try the payment for three months: put aside the difference from your present rent, and see what you had to give up.
 
+Then run the Loan calculator over 20 and 25 years, and read the total interest as well as the payment. A longer loan buys breathing room, at a price.
+
 ## Add what the listing leaves out
 
 | Cost | What to allow |
@@ -58,6 +60,8 @@ Le prix affiché n’est qu’un début. Calculez votre plafond avant le coup de
 En France, l’ensemble de vos crédits, **assurance comprise**, ne doit en principe pas dépasser **35 % de vos revenus**, sur 25 ans au plus. Avec 4 000 € par mois et un crédit auto de 250 €, il reste 1 150 € pour le logement.
 
 C’est la limite de la banque, pas un objectif. Faites l’essai pendant trois mois : mettez de côté l’écart avec votre loyer actuel, et regardez ce qu’il a fallu sacrifier.
+
+Simulez ensuite le prêt sur 20 puis sur 25 ans, en regardant le total des intérêts autant que la mensualité. Allonger la durée donne de l’air, mais cet air se paie.
 
 ## Ajoutez ce que l’annonce ne dit pas
 

@@ -12,6 +12,8 @@ Ten minutes with the *diagnostics* tell you where to look, and sometimes save th
 
 Have the agent email the whole file, not just the energy letter. Check the address and the date of each report, then go straight to its conclusions and to the list of rooms the surveyor could not enter.
 
+A locked cellar or a sealed attic has not passed: it has simply not been inspected. Ask for it to be open when you come, and check that the floor area on the DPE is close to the one in the listing.
+
 | Report | Needed when | Valid for a sale |
 | --- | --- | --- |
 | Energy (DPE) | Nearly always | 10 years |
@@ -48,6 +50,8 @@ Dix minutes de lecture vous disent où regarder, et vous épargnent parfois le d
 ## Réclamez-les dès le rendez-vous
 
 Faites-vous envoyer le dossier complet, pas seulement l’étiquette énergie. Vérifiez l’adresse et la date de chaque rapport, puis allez droit aux conclusions et à la liste des pièces que le diagnostiqueur n’a pas pu voir.
+
+Une cave fermée ou des combles inaccessibles n’ont pas été jugés sains : personne ne les a examinés. Demandez qu’ils soient ouverts à votre venue, et vérifiez que la surface du DPE est proche de celle de l’annonce.
 
 | Rapport | Exigé | Validité (vente) |
 | --- | --- | --- |

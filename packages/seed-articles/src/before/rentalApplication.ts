@@ -23,6 +23,8 @@ If someone stands as your guarantor, collect their documents now. Waiting for a 
 
 Anything that is not on the list: bank statements, your *carte Vitale* or a medical record, for example. A landlord who demands an unlisted document risks a fine of up to €3,000, or €15,000 for a company. A calm “that one isn’t on the official list, but here are my payslips” usually settles it.
 
+Send nothing to someone you have not identified. Look up the agency’s number yourself, or meet the owner at the flat first.
+
 > Pay nothing before you sign the lease. No one may ask for money to reserve a home. An owner who is abroad and wants a transfer before the visit is your signal to stop.
 
 ## Make it easy to say yes
@@ -62,6 +64,8 @@ Un proche se porte garant ? Réunissez ses pièces dès maintenant. Un apparteme
 ## Ce que vous pouvez refuser
 
 Tout ce qui ne figure pas sur la liste : relevés de compte, carte Vitale ou dossier médical, par exemple. Le bailleur qui les exige s’expose à une amende pouvant atteindre 3 000 €, ou 15 000 € pour une société. Un simple « cette pièce n’est pas prévue, mais voici mes bulletins de salaire » suffit en général.
+
+N’envoyez rien à un inconnu : retrouvez vous-même le numéro de l’agence, ou rencontrez d’abord le propriétaire sur place.
 
 > Ne versez rien avant la signature du bail. Personne ne peut vous faire payer pour réserver un logement. Un propriétaire à l’étranger réclame un virement avant la visite ? Restez-en là.
 

@@ -34,6 +34,8 @@ A mandate usually binds you for **three months**. Get three valuations, and ask 
 
 Never paint over a problem. Show the repair and its invoice, or a quote for the work.
 
+Afterwards, ask each visitor one question: what would stop you from making an offer? Write the answer down word for word.
+
 > If a tenant lives there, viewings are limited to two hours a day, and cannot be imposed on Sundays or public holidays.
 
 ## Sources
@@ -75,6 +77,8 @@ Un mandat vous engage en général pour **trois mois**. Demandez trois estimatio
 5. Laissez les visiteurs entrer les premiers, et respectez leurs silences.
 
 Ne cachez jamais un défaut sous la peinture. Montrez la réparation et sa facture, ou un devis.
+
+En raccompagnant vos visiteurs, posez une seule question : qu’est-ce qui vous retiendrait de faire une offre ? Notez la réponse mot pour mot.
 
 > Le logement est loué ? Les visites sont limitées à deux heures par jour, et ne peuvent être imposées ni le dimanche ni un jour férié.
 

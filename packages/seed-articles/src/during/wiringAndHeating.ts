@@ -16,6 +16,8 @@ Ask to see the fuse board, and look without taking anything apart. You want labe
 
 With permission, run the shower and a tap together. Watch the pressure, time the hot water and see how fast the basin drains. Hold a tissue to the bathroom vent: a working extractor holds it in place.
 
+Then run the back of your hand around the window frames to find draughts. Mist between two panes means that the double glazing has lost its seal.
+
 ## Heating
 
 - Is it individual or shared, and is it included in the charges?
@@ -59,6 +61,8 @@ Demandez à voir le tableau, sans rien démonter. Vous cherchez des disjoncteurs
 ## L’eau et l’air
 
 Avec l’accord de l’occupant, ouvrez ensemble la douche et un robinet. Observez la pression, le temps que met l’eau chaude, la vitesse d’écoulement. Approchez un mouchoir de la bouche de VMC : si elle aspire, il tient tout seul.
+
+Passez ensuite le dos de la main autour des fenêtres pour sentir les courants d’air. De la buée entre deux vitres trahit un double vitrage qui n’est plus étanche.
 
 ## Le chauffage
 
