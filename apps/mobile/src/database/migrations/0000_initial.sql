@@ -69,6 +69,7 @@ CREATE TABLE `photos` (
 );
 --> statement-breakpoint
 CREATE INDEX `photosByVisit` ON `photos` (`searchId`,`visitId`);--> statement-breakpoint
+CREATE INDEX `photosByTransferState` ON `photos` (`uploadState`,`localUri`,`thumbnailUri`);--> statement-breakpoint
 CREATE TABLE `priorities` (
 	`searchId` text NOT NULL,
 	`criterionId` text NOT NULL,
@@ -141,6 +142,15 @@ CREATE TABLE `visits` (
 	FOREIGN KEY (`searchId`) REFERENCES `searches`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `notices` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`kind` text NOT NULL,
+	`searchTitle` text NOT NULL,
+	`addressLabel` text,
+	`unsentTexts` text NOT NULL,
+	`unsentPhotoCount` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `pendingChanges` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`searchId` text NOT NULL,
@@ -155,4 +165,11 @@ CREATE TABLE `pendingChanges` (
 	`rejectionCode` text
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `pendingChangesByField` ON `pendingChanges` (`searchId`,`recordType`,`recordId`,`operation`,`field`);
+CREATE UNIQUE INDEX `pendingChangesByField` ON `pendingChanges` (`searchId`,`operation`,`recordId`,`recordType`,`field`);--> statement-breakpoint
+CREATE INDEX `pendingChangesByVisit` ON `pendingChanges` (`searchId`,`visitId`);--> statement-breakpoint
+CREATE INDEX `rejectedChanges` ON `pendingChanges` (`rejectionCode`) WHERE rejectionCode is not null;--> statement-breakpoint
+CREATE TABLE `pullCursors` (
+	`searchId` text PRIMARY KEY NOT NULL,
+	`since` integer NOT NULL,
+	FOREIGN KEY (`searchId`) REFERENCES `searches`(`id`) ON UPDATE no action ON DELETE cascade
+);
