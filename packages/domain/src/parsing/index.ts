@@ -1,1 +1,2 @@
+export * from './listing/parseListingText';
 export * from './parseNumber';

@@ -9,7 +9,10 @@ const UNIT_PATTERNS: Record<QuantityType, RegExp | null> = {
 };
 const EXPONENT_BY_SUFFIX: Record<string, number> = { k: 3, m: 6 };
 
-const SIGNED_NUMBER_PATTERN = /^([-+−–]?) ?([\d.,' ]*)([km]?)$/;
+/** Zero-width spaces and direction marks, which come with text copied from a page. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
+/** "-5", "245k", and the Swiss "1'850.–" for an amount without cents. */
+const SIGNED_NUMBER_PATTERN = /^([-+−–]?) ?([\d.,' ]*)(?:([km])|\.[-–])?$/;
 /** "1 250 000,50": one group separator throughout, then optional decimals after another mark. */
 const GROUPED_DIGITS_PATTERN = /^([1-9]\d{0,2}([ '.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const UNGROUPED_DIGITS_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
@@ -39,7 +42,12 @@ function normalizeDigits(
  * is not one or is ambiguous. It ignores the app's language: the keypad follows the phone's region.
  */
 export function parseNumber(text: string, quantityType: QuantityType): number | null {
-  const normalizedText = text.toLowerCase().replace(/\s+/g, ' ').replaceAll('’', "'").trim();
+  const normalizedText = text
+    .toLowerCase()
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(/\s+/g, ' ')
+    .replaceAll('’', "'")
+    .trim();
   const unitPattern = UNIT_PATTERNS[quantityType];
   const textWithoutUnit = unitPattern ? normalizedText.replace(unitPattern, '') : normalizedText;
 

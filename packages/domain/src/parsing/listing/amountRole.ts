@@ -1,0 +1,93 @@
+import { type CategoryPatterns, findCategory, findNearestCategory, type Mention } from './mentions';
+import { joinPatterns, matchAny, matchWords } from './patterns';
+
+/** What an amount pays for. A `netPrice` excludes the agency's fees. */
+export type AmountRole = 'price' | 'netPrice' | 'rent' | 'charges' | 'other' | 'unlabelled';
+
+const FEES = /(?:honoraires|frais)(?: d'agence| de negociation)?|(?:agency )?fees/;
+const FEES_INCLUDED = matchWords(
+  /f\.?a\.?i|h\.?a\.?i/,
+  joinPatterns(FEES, / (?:ttc )?(?:inclus|compris|included)/),
+  joinPatterns(/including /, FEES),
+);
+const FEES_EXCLUDED = matchWords(
+  /net vendeur|honoraires exclus/,
+  joinPatterns(/(?:hors|excluding) /, FEES),
+);
+
+/** "prix honoraires inclus", "honoraires a la charge du vendeur": the amount is not the fee. */
+const PRICE_LABEL = matchAny(
+  joinPatterns(/\b(?:prix|price)\b.{0,25}/, FEES_INCLUDED),
+  matchWords('prix|price|offers|oiro|oieo|a vendre|for sale'),
+  /charge (?:du )?vendeur/,
+);
+const RENT_LABEL = matchWords('loyer|rent');
+/** "provision sur charges", but not "charges comprises" or "a la charge de". */
+const CHARGES_LABEL = matchWords(
+  /(?<!(?:hors|sans|avec|toutes|honoraires) )charges(?! (?:non )?(?:compr|incl|locataire|acquereur))/,
+  /(?:service|maintenance|de|sur|pour) charge|charge(?= ?:| mensuelle| annuelle| de copro)/,
+  /provisions?|quote[- ]part|budget previsionnel|frais de (?:copropriete|condo)/,
+  /(?:hoa|condo|strata|maintenance) (?:fees?|dues)|hoa/,
+);
+const OTHER_COST_LABEL = matchWords(
+  'honoraires?|frais|commission|fees?|etat des lieux|dossier|redaction',
+  'depot|garantie|caution|dg|deposit|bond|ground rent',
+  "taxes? (?:fonciere|d'habitation|municipale|scolaire)s?|foncier|tf|impots?|tax|taxes|duty",
+  'cadastral|precompte|capital|bouquet|rente|valeur|evaluation|assessment',
+  /(?:travaux|renovation)(?= ?:| estim| de | pour | vot)|depenses|couts?|estimation/,
+);
+const FINANCING_LABEL = matchWords(
+  'mensualites?|credit|pret|emprunt|apport|financement|financer|revenus?|rapport|rentabilite',
+  'mortgage|(?:re)?payments?|income|salary|z?estimate',
+);
+/** "prix au m2", "ancien prix", "loyer de reference majore", "actuellement loue". */
+const OTHER_PRICE_LABEL = matchWords(
+  /(?:prix|loyer|price) ?(?:au|du|par|per|\/) ?(?:m2|metre|sq\w{0,4})/,
+  /(?:prix|loyer) (?:moyen|median|bas|haut|initial|actuel|estime|potentiel|de reference)/,
+  /ancien prix|baisse de(?: prix de)?(?= $)|complement de loyer|(?:average|sold|original) price/,
+  /(?<!je |particulier |vendue? |^)louee?s?|(?:currently|tenanted|let) at|was|reduced (?:by|from)|sold/,
+);
+
+const ROLES_BY_LABEL: CategoryPatterns<AmountRole> = [
+  ['other', OTHER_PRICE_LABEL],
+  ['netPrice', FEES_EXCLUDED],
+  ['price', PRICE_LABEL],
+  ['charges', CHARGES_LABEL],
+  ['other', matchAny(OTHER_COST_LABEL, FINANCING_LABEL)],
+  ['rent', RENT_LABEL],
+];
+
+const ROLES_BY_SUFFIX: CategoryPatterns<AmountRole> = [
+  ['other', /^ ?(?:\/|par|le|du|au|per) ?(?:m2|metre|sq|pi2|person|nuit|night)|^ ?(?:psf|pppw)/],
+  ['other', /^ (?:ttc )?(?:de |d')(?:honoraires|frais|travaux|caution|depot|taxe|apport|remise)/],
+  ['other', /^ (?:deposit|ground rent)\b(?! ?:| ?[£$€])/],
+  ['charges', /^ (?:de |pour les )(?:charges?|provisions?|forfait)|^ service charge(?! ?:| ?£)/],
+  ['netPrice', joinPatterns(/^ \(?/, FEES_EXCLUDED, /(?! de notaire| ?:? ?\d)/)],
+  ['price', joinPatterns(/^ \(?/, FEES_INCLUDED)],
+];
+
+/** Cost words that introduce no amount: "faibles charges", or a button such as "simuler mon pret". */
+const SALES_PHRASE = matchAny(
+  /(?:faibles?|peu de|pas de) (?:charges|frais)(?= \d{2,3}[ .']?\d{3}| -|,)|sans frais|no fees/,
+  /frais de notaire (?:reduits|offerts)/,
+  /^(?:simule|estime|finance|calcul|get ).{0,45}\n/,
+);
+
+/** "possibilite de garage pour 20 000 €", "parking en sus : 80 €", "box 90 €". */
+const OPTIONAL_EXTRA = matchAny(
+  /(?:possibilite|option).{0,50}(?:parking|garage|box|cave|stationnement)/,
+  /(?:parking|garage|box|cave|stationnement).{0,40}(?:en sus|option|supplement|possible|extra)/,
+  /^\W{0,3}(?:une? )?(?:parking|garage|box|cave)(?: ?:)? $/,
+);
+/** "entre 900 € et 1 300 €": both ends of an estimate. */
+const RANGE_START = /\b(?:entre|between)\s(?:[^a-z]{1,14}(?:euros?|eur)?\s?(?:et|and)\s)?$/;
+
+export function findAmountRole(mention: Mention): AmountRole {
+  const { label, textBefore, textAfter } = mention;
+  if (OPTIONAL_EXTRA.test(label) || RANGE_START.test(textBefore)) return 'other';
+  return (
+    findCategory(textAfter, ROLES_BY_SUFFIX) ??
+    findNearestCategory(label.replace(SALES_PHRASE, ''), ROLES_BY_LABEL) ??
+    'unlabelled'
+  );
+}

@@ -1,0 +1,58 @@
+import { round } from 'es-toolkit';
+
+import { parseNumber } from '../parseNumber';
+import { type AreaRole, findAreaRole } from './areaRole';
+import { findMentions } from './mentions';
+import { captureGroup, joinPatterns, matchAny, NUMBER, NUMBER_START } from './patterns';
+
+interface Area {
+  valueM2: number;
+  role: AreaRole;
+  isConverted: boolean;
+}
+
+const M2_PER_SQUARE_FOOT = 0.092903;
+const MIN_LIVING_AREA_M2 = 7;
+
+const SQUARE_METRES =
+  /m2|m 2\b|m(?:etres?)? carres?|sq\.? ?m(?:etres|eters)?\b|square met(?:re|er)s?/;
+const SQUARE_FEET = /sq\.? ?f(?:ee)?t|square f(?:ee|oo)t|ft2|pi2|pieds carres/;
+/** "81,4 m2", "1,076 sq. ft". */
+const AREA = joinPatterns(
+  NUMBER_START,
+  captureGroup('digits', NUMBER),
+  /\s?/,
+  matchAny(SQUARE_METRES, captureGroup('squareFeet', SQUARE_FEET)),
+);
+
+function findAreas(text: string): Area[] {
+  return findMentions(text, AREA).flatMap((mention) => {
+    const { digits = '', squareFeet } = mention.groups;
+    const isConverted = squareFeet !== undefined;
+    // Square feet have no decimals, so "1,076" is read like an amount.
+    const value = parseNumber(digits, isConverted ? 'amount' : 'area');
+    if (value === null) return [];
+    const valueM2 = isConverted ? round(value * M2_PER_SQUARE_FOOT, 1) : value;
+    return { valueM2, isConverted, role: findAreaRole(mention) };
+  });
+}
+
+/** A `living` area under half of an earlier `overall` one is an annex's: "un studio de 20 m2". */
+function selectLivingArea(areas: Area[]): Area | undefined {
+  const firstArea = areas.find(({ role }) => role !== 'other');
+  if (firstArea === undefined) return undefined;
+  const minValueM2 = firstArea.valueM2 / 2;
+  return areas.find(({ role, valueM2 }) => role === 'living' && valueM2 > minValueM2) ?? firstArea;
+}
+
+/** Returns the living area. In "710 sq ft / 66 sq m" the metric figure wins over a conversion. */
+export function findAreaM2(text: string): number | undefined {
+  const areas = findAreas(text).filter(({ valueM2 }) => valueM2 >= MIN_LIVING_AREA_M2);
+  const area = selectLivingArea(areas);
+  if (!area?.isConverted) return area?.valueM2;
+
+  const metricArea = areas.find(
+    ({ valueM2, isConverted }) => !isConverted && Math.abs(valueM2 - area.valueM2) < 1,
+  );
+  return (metricArea ?? area).valueM2;
+}

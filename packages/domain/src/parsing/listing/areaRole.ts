@@ -1,0 +1,81 @@
+import { type CategoryPatterns, findCategory, findNearestCategory, type Mention } from './mentions';
+import { joinPatterns, matchAny, matchWords } from './patterns';
+import { ANNEX, DWELLING, POSSIBILITY } from './vocabulary';
+
+/** What an area measures. `overall` is the whole dwelling, less surely than `living`. */
+export type AreaRole = 'living' | 'overall' | 'other';
+
+const FRENCH_PART = matchWords(
+  '(?:terrain|parcelle|jardin|jardinet|parc|cour|terrasse|balcon|loggia|patio|piscine)s?',
+  '(?:sejour|salon|salle|cuisine|chambre|suite|bureau|entree|veranda|mezzanine|cellier)s?',
+  'buanderie|dressing|reception|exterieur|verger|prairie|espace(?: de vie)?|sdb|palier',
+  /(?<!\d )piece|pieces (?:de vie|a vivre)/,
+);
+const ENGLISH_PART = matchWords(
+  '(?:plot|land|lot|garden|terrace|balcony|courtyard|yard|kitchen|lounge|room)s?|grounds',
+);
+const PART = matchAny(FRENCH_PART, ENGLISH_PART, ANNEX, matchWords('bedrooms?'));
+const LIVING_AREA = matchWords(
+  'habitables?|hab|carrez|boutin|(?:living|floor|internal) (?:area|space)|accommodation',
+);
+const APPROXIMATELY = /\.?(?: environ| env\.?)? ?/;
+
+const ROLES_BY_SUFFIX: CategoryPatterns<AreaRole> = [
+  // "140 m2 habitables", but not "terrain 500 m2 surface habitable 140 m2".
+  [
+    'living',
+    joinPatterns(
+      /^/,
+      APPROXIMATELY,
+      /\(?(?:(?:en )?loi |de surface |of )?/,
+      LIVING_AREA,
+      /(?! ?:)/,
+    ),
+  ],
+  // "7 m2 de balcon", "500 m2 plot"
+  ['other', joinPatterns(/^/, APPROXIMATELY, /de |d'|of /, /(?!espace)/, PART)],
+  ['other', joinPatterns(/^ /, ENGLISH_PART, /(?! ?:| size| flat| \d)/)],
+];
+
+const ROLES_BY_LABEL: CategoryPatterns<AreaRole> = [
+  // "3 chambres 81 m2" and "rez-de-jardin 45 m2" are facts of a card, not the area of a part.
+  ['living', /\d ?(?:chambres?|bedrooms?)(?:\(s\))? $|rez[- ]de[- ]jardin/],
+  ['other', matchAny(PART, /\bdont\b|\+ $|\b(?:et|and|comprenant) (?:de )?$/)],
+  ['living', matchAny(DWELLING, LIVING_AREA, matchWords(/[tf]\d|type \d|pieces?|home/))],
+];
+
+/** "33 m2 au sol", "200 m2 dont 150 m2 habitables": a more exact figure may follow. */
+const OVERALL_SUFFIX =
+  /^ \(?(?:au sol|utiles?|au total)|^,? \(?dont [\d,.]{1,6} ?m2 (?:hab|loi|carrez)/;
+const OVERALL_LABEL = /\b(?:au sol|totale|utile)\b/;
+/** A field's name alone: "surface : ", "size\n". */
+const AREA_FIELD = /^\W{0,3}(?:surface|superficie|size|area)\W{1,3}$/;
+/** ", d'une surface de": after a comma, the subject is the dwelling again. */
+const DETACHED_AREA_PHRASE = /, (?:d'une|offrant une|pour une) (?:surface|superficie)/;
+const AREA_NOUN = matchWords('surface|superficie|size|area|offre|developpe|offering|extending');
+/** The separator between the facts of a title or a card: "t3 avec balcon - 65 m2". */
+const FACT_SEPARATOR = /(?:^|[,|/]|\s-) ?$/;
+/** "un cabanon de 12 m2", "de 30 a 90 m2": the area of something that the label names. */
+const COMPLEMENT = /(?:\b(?:de|d'environ|d'env\.?|of|a|sur|to)|[:(])\s?$/;
+/** A list of rooms: "sejour - 30 m2". */
+const PART_ITEM = joinPatterns(/^\W{0,3}/, PART, /[^,|]{0,12}$/);
+/** All that separates the areas of "chambres de 10 m2, 11 m2". */
+const ENUMERATION_LABEL = ', ';
+
+function findRoleByLabel({ label, isAtLineStart }: Mention): AreaRole {
+  if (AREA_FIELD.test(label)) return 'living';
+  if (PART_ITEM.test(label) || label === ENUMERATION_LABEL) return 'other';
+
+  const role = findNearestCategory(label, ROLES_BY_LABEL);
+  if (role === 'living') return OVERALL_LABEL.test(label) ? 'overall' : 'living';
+  if (FACT_SEPARATOR.test(label) || DETACHED_AREA_PHRASE.test(label)) return 'overall';
+  if (role === 'other') return 'other';
+  return isAtLineStart || AREA_NOUN.test(label) || !COMPLEMENT.test(label) ? 'overall' : 'other';
+}
+
+export function findAreaRole(mention: Mention): AreaRole {
+  const { label, textAfter } = mention;
+  if (POSSIBILITY.test(label)) return 'other';
+  const role = findCategory(textAfter, ROLES_BY_SUFFIX) ?? findRoleByLabel(mention);
+  return role === 'living' && OVERALL_SUFFIX.test(textAfter) ? 'overall' : role;
+}

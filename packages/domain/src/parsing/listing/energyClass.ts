@@ -1,0 +1,38 @@
+import { ENERGY_CLASSES, type EnergyClass } from '../../entities/visit';
+import { findMentions, type Mention } from './mentions';
+import { joinPatterns, matchAny, matchWords } from './patterns';
+
+const ENERGY_LABEL = matchWords(
+  'dpe|epc|peb|cecb',
+  /(?:classe|classement|etiquette|performance|consommation|bilan) (?:d')?(?:energie|energetique)/,
+  /energy (?:efficiency |performance )?(?:rating|class|certificate)|energie(?= ?:)/,
+);
+/** What may stand before the letter: " : classe ", " rating - ", " (185 kwh/m2/an) ". */
+const FILLER = matchAny(
+  /[\s:=()"«»-]/,
+  matchWords('en|classee?|categorie|note|lettre|est|de|rating|rated|band|grade|is|of|current'),
+  /\b\d{2,3}\b(?: ?kwh[a-z2/.]{0,10})?/,
+  // "dpe / ges : d / b" gives the energy class first.
+  /(?<=dpe) ?(?:\/|et) ?ges\b/,
+);
+const ENERGY_CLASS = joinPatterns(
+  ENERGY_LABEL,
+  `(?:${FILLER.source}){1,9}`,
+  /(?<letter>[a-g])(?![a-z']|-[a-z]{4})/,
+);
+
+/** After "a", anything else is a sentence: "dpe a venir", "le dpe a ete realise". */
+const CLASS_A_SUFFIX = /^(?! [a-z])|^ (?:ges|et|and|classe|council)\b/;
+/** The rest of the scale, which a copied page prints in full. */
+const REST_OF_SCALE = /^[^a-z]{1,20}(?:a \d{2,3}\s)?b\b[^]{1,20}\bc\b/;
+
+function isStatedClass({ groups, textAfter }: Mention): boolean {
+  return (
+    groups.letter !== 'a' || (CLASS_A_SUFFIX.test(textAfter) && !REST_OF_SCALE.test(textAfter))
+  );
+}
+
+export function findEnergyClass(text: string): EnergyClass | undefined {
+  const letter = findMentions(text, ENERGY_CLASS).find(isStatedClass)?.groups.letter;
+  return ENERGY_CLASSES.find((energyClass) => energyClass.toLowerCase() === letter);
+}

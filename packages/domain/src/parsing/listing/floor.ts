@@ -1,0 +1,80 @@
+import { findMentions, type Mention } from './mentions';
+import {
+  captureGroup,
+  FIELD_SEPARATOR,
+  joinPatterns,
+  matchAny,
+  matchWords,
+  NUMBER_START,
+} from './patterns';
+import { ANNEX, findDwellingType } from './vocabulary';
+
+const GROUND_FLOOR = /rdc|rdj|rez[- ]de[- ](?:chaussee?|jardin)/;
+/** The index of each pattern is its floor. */
+const ORDINAL_WORDS = [
+  matchAny(GROUND_FLOOR, 'ground'),
+  'premier|first',
+  'deuxieme|second',
+  'troisieme|third',
+  'quatrieme|fourth',
+  'cinquieme|fifth',
+  'sixieme|sixth',
+  'septieme|seventh',
+  'huitieme|eighth',
+  'neuvieme|ninth',
+  'dixieme|tenth',
+].map((words) => matchWords(words));
+const ORDINAL = matchAny(/\d{1,3} ?(?:i?eme|i?ere?|em|e|°|st|nd|rd|th)/, ...ORDINAL_WORDS);
+
+/** "etage 2/5", "etage : 3", but not "a l'etage 3 chambres" or "etage : 3 chambres". */
+const FLOOR_FIELD = joinPatterns(
+  /\b(?<!l'|d'|(?:\d|\de|eme|er|st|nd|rd|th) )(?:etage(?: de votre bien| du bien)?|floor)/,
+  FIELD_SEPARATOR,
+  captureGroup('floor', matchAny(/-?\d{1,3}/, GROUND_FLOOR)),
+  /(?:er|eme|e)?(?=$|\n| ?[/|(-]|[,.](?!\d)| (?:sur|of|avec|sans)\b| [a-z]{3,12} ?:)/,
+);
+/** "4eme etage", "au 6e et dernier etage", "au 3eme sans ascenseur", "second floor", "rdc". */
+const FLOOR_PHRASE = joinPatterns(
+  NUMBER_START,
+  captureGroup('floor', matchAny(ORDINAL, /(?<=\bau )\d{1,2}/)),
+  matchAny(
+    /(?: (?:et|&) (?:avant[- ])?dernier)? ?(?:etage|etg)\b/,
+    /(?: and top| \(top\))?[ -]floor\b/,
+    /(?<=\bau \w{2,9}) (?:(?:avec|sans|par) asc|et dernier|sur \d)/,
+    `(?<=${GROUND_FLOOR.source})`,
+  ),
+);
+
+/** "cave au rez-de-chaussee", "lower ground floor": not the floor of the dwelling's entrance. */
+const OTHER_SUBJECT = matchAny(
+  joinPatterns(
+    matchAny(ANNEX, matchWords('commerces?|gardien|velos?|de service|de bonne|une chambre')),
+    /(?: [a-z]{1,12}){0,2} (?:au|en|on the) $/,
+  ),
+  /lower $/,
+);
+/** "au rez-de-chaussee : une entree", "first floor landing": one level of a house. */
+const LEVEL_DESCRIPTION =
+  /^ ?:|^,?\s(?:une?|vous|on|\d chambres|entree|cuisine|sejour|salon|landing|entrance|hall)\b/;
+
+function parseFloor({ groups: { floor = '' } }: Mention): number {
+  const wordIndex = ORDINAL_WORDS.findIndex((words) => words.test(floor));
+  return wordIndex === -1 ? Number.parseInt(floor, 10) : wordIndex;
+}
+
+/** Returns the floor of an apartment. The floors that a house's listing names are its own levels. */
+export function findFloor(text: string): number | undefined {
+  const dwellingType = findDwellingType(text);
+  if (dwellingType === 'house') return undefined;
+
+  const [field] = findMentions(text, FLOOR_FIELD);
+  if (field) return parseFloor(field);
+
+  const phrases = findMentions(text, FLOOR_PHRASE).filter(
+    ({ label }) => !OTHER_SUBJECT.test(label),
+  );
+  const floors = phrases.map(parseFloor);
+  const hasSeveralLevels =
+    new Set(floors).size > 1 || phrases.some(({ textAfter }) => LEVEL_DESCRIPTION.test(textAfter));
+  return dwellingType === undefined && hasSeveralLevels ? undefined : floors[0];
+}

@@ -1,0 +1,42 @@
+import type { ListingType } from '../../entities/visit';
+import type { Amount } from './amounts';
+import { joinPatterns, matchAny, matchWords } from './patterns';
+import { findSalePrice, MAX_MONTHLY_RENT } from './price';
+import { findRent, isExplicitRent } from './rent';
+import { DWELLING } from './vocabulary';
+
+/** What follows "vente" or "location" in a title: "location appartement", "vente t3". */
+const TITLE_SUBJECT = joinPatterns(
+  /(?: -| :| d'une?)? /,
+  matchAny(DWELLING, /[tf]\d|\d pieces?|meublee?|chambre/),
+);
+const SALE_WORDS = matchAny(
+  matchWords("a vendre|a la vente|a l'achat|en vente|vends?|for sale"),
+  joinPatterns(matchWords('vente|achat'), TITLE_SUBJECT),
+);
+const RENT_WORDS = matchAny(
+  matchWords('a louer|propos\\w{1,3} (?:a la|en) location|je loue|to rent|to let|for rent'),
+  joinPatterns(/(?<!(?:ideal|pour|en|la|de|une) )\b(?:location|loue)/, TITLE_SUBJECT),
+);
+/** Terms of a sale. With one of them, a rent in the text is a sitting tenant's. */
+const SALE_TERMS = matchWords(
+  /vendue? (?:louee?|occupee?|libre|avec)|charge (?:du |de l')?(?:vendeur|acquereur)/,
+  'prix de vente|investisseurs?|investissement|rentabilite|locataire en place|guide price|viager',
+);
+
+export function findListingType(text: string, amounts: Amount[]): ListingType | undefined {
+  const salePrice = findSalePrice(amounts);
+  const rent = findRent(amounts);
+  const hasSalePrice = salePrice !== undefined && salePrice.value > MAX_MONTHLY_RENT;
+  const hasRent = rent !== undefined && isExplicitRent(rent);
+  const hasSaleWords = SALE_WORDS.test(text) || SALE_TERMS.test(text);
+  const hasRentWords = RENT_WORDS.test(text);
+
+  if (hasSalePrice) {
+    const isRentFirst = hasRent && amounts.indexOf(rent) < amounts.indexOf(salePrice);
+    return isRentFirst && hasRentWords && !hasSaleWords ? 'rent' : 'sale';
+  }
+  if (hasSaleWords && hasRentWords) return hasRent ? 'rent' : undefined;
+  if (hasSaleWords) return 'sale';
+  return hasRentWords || hasRent ? 'rent' : undefined;
+}

@@ -1,0 +1,38 @@
+import type { Count } from './counts';
+import { findMentions } from './mentions';
+import { joinPatterns, matchAny } from './patterns';
+import { ANNEX, findDwellingType, LEVEL, POSSIBILITY } from './vocabulary';
+
+const ROOM_NOUN = /^(?:p|rooms)/;
+/** "2 pieces d'eau", "2 pieces supplementaires": some of the rooms. */
+const ROOM_QUALIFIER =
+  /^ (?:d'eau|a vivre|a usage|de (?:vie|reception|rangement|stockage)|supplementaire|amenageable|mansardee|annexe)/;
+/** "a l'etage : 2 pieces", "dependance de 2 pieces". */
+const PARTIAL_LABEL = joinPatterns(matchAny(LEVEL, ANNEX), /(?: ?:| de| avec| comprenant) $/);
+
+/** "t3", "f2bis", "type 4", but neither "t2/t3" nor "t3-4". */
+const TYPE_CODE =
+  /\b(?<!\d[/-])(?:[tf]|type [tf]? ?)(?<digit>[1-9])(?:bis)?\b(?![/-][tf]?\d\b|[.,]\d\b)/;
+/** "tram t3", "ref. f2", "du t2 au t4". */
+const OTHER_CODE_LABEL =
+  /\b(?:tram(?:way)?s?|lignes?|bus|ref|batiment|terminal|du|au)\W{1,3}$|^(?: et|,) $/;
+
+function isTotalRoomCount({ noun, groups, label, textAfter }: Count): boolean {
+  // "une piece" is nearly always an article and a noun: "une piece lumineuse".
+  if (!ROOM_NOUN.test(noun) || groups.leadingNumber === 'une') return false;
+  return !ROOM_QUALIFIER.test(textAfter) && !PARTIAL_LABEL.test(label);
+}
+
+function findTypeCode(text: string): number | undefined {
+  const typeCode = findMentions(text, TYPE_CODE).find(
+    ({ label }) => !OTHER_CODE_LABEL.test(label) && !POSSIBILITY.test(label),
+  );
+  if (typeCode === undefined) return undefined;
+  const isAnnex = findDwellingType(text) === 'house' && /appartement|studio/.test(typeCode.label);
+  return isAnnex ? undefined : Number(typeCode.groups.digit);
+}
+
+export function findRooms(text: string, counts: Count[]): number | undefined {
+  const studioRoomCount = findDwellingType(text) === 'studio' ? 1 : undefined;
+  return counts.find(isTotalRoomCount)?.value ?? findTypeCode(text) ?? studioRoomCount;
+}

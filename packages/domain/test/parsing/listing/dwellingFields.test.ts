@@ -1,0 +1,173 @@
+import { describe, expect, test } from 'vitest';
+
+import { parseListingText } from '../../../src/parsing';
+
+describe('areaM2', () => {
+  test.each([
+    ['65M2', 65],
+    ['65 mètres carrés', 65],
+    ['Surface\n65 m²', 65],
+    ['65 sqm', 65],
+    ['1,500 sqft', 139.4],
+    ['SIZE\n705 sq ft\n65 sq m', 65],
+  ])('reads each notation: %j', (text, expected) => {
+    expect(parseListingText(text).areaM2).toBe(expected);
+  });
+
+  test.each([
+    ['Terrain 800 m² surface habitable 120 m²', 120],
+    ['Surface du terrain\n800 m²\nSurface habitable\n120 m²', 120],
+    ['Séjour de 32 m² dans cette maison de 110 m²', 110],
+    ['T3 avec terrasse - 65 m²', 65],
+    ['4 pièces 3 chambres 81 m²', 81],
+    ['Set in a 900 m2 plot, a house of 140 m2', 140],
+    ['180 m²\nAvec un studio de 25 m²', 180],
+    ['Appartement en rez-de-jardin de 45 m²', 45],
+  ])('ignores the other areas: %j', (text, expected) => {
+    expect(parseListingText(text).areaM2).toBe(expected);
+  });
+
+  test.each([
+    ['Studio de 34 m² au sol, 27 m² loi Carrez', 27],
+    ['Maison de 200 m² dont 150 m² habitables', 150],
+  ])('prefers the legal area to the floor area: %j', (text, expected) => {
+    expect(parseListingText(text).areaM2).toBe(expected);
+  });
+
+  test.each([
+    'Terrain d’une surface de 500 m²',
+    'Maison avec jardin de 300 m²',
+    'Deux chambres de 11 m² et 12 m²',
+    'Chambres de 10 m², 11 m², 12 m²',
+    'Une pièce de vie de 40 m²',
+    'Séjour - 30 m²',
+    'Un pigeonnier de 15 m²',
+    'Possibilité de créer 40 m² habitables',
+    'Appartements de 30 à 90 m²',
+    '3 754 €/m²',
+  ])('is left out of %j', (text) => {
+    expect(parseListingText(text)).not.toHaveProperty('areaM2');
+  });
+});
+
+describe('rooms', () => {
+  test.each([
+    ['3 pièce(s)', 3],
+    ['Beau trois-pièces', 3],
+    ['Appartement 3P', 3],
+    ['F1bis', 1],
+    ['Appartement de type 4', 4],
+    ['Pièces\n4\nChambres\n2', 4],
+    ['4\npièces\n2\nchambres', 4],
+    ['Nombre de pièces : 5', 5],
+    ['Proche tram T2, joli F3', 3],
+    ['Studio flat', 1],
+  ])('reads the number of rooms: %j', (text, expected) => {
+    expect(parseListingText(text).rooms).toBe(expected);
+  });
+
+  test.each([
+    'Une pièce de vie et 2 pièces d’eau',
+    'Maison avec studio',
+    'Maison avec un appartement T2',
+    'T2/T3',
+    'Du studio au 5 pièces',
+    'Appartement 3.5 pièces',
+  ])('is left out of %j', (text) => {
+    expect(parseListingText(text)).not.toHaveProperty('rooms');
+  });
+});
+
+describe('bedrooms', () => {
+  test.each([
+    ['Trois belles chambres', 3],
+    ['3 ch.', 3],
+    ['Pièces 4 Chambres 2', 2],
+    ['BEDROOMS\n3\nBATHROOMS\n2', 3],
+    ['Two double bedrooms', 2],
+    ['3 bd 2 ba', 3],
+    ['Séjour, une chambre, cave', 1],
+  ])('reads the number of bedrooms: %j', (text, expected) => {
+    expect(parseListingText(text).bedrooms).toBe(expected);
+  });
+
+  test.each([
+    ['Maison 4 chambres. En bas une chambre, à l’étage 3 chambres', 4],
+    ['Elle offre 4 chambres dont une suite parentale', 4],
+    ['2 chambres, possibilité 3 chambres', 2],
+    ['Elle offre 5 chambres. En bas 2 chambres. En haut 3 chambres', 5],
+    ['T2 lumineux : séjour, une chambre. Atouts : une chambre sur cour', 1],
+  ])('reads the total among partial counts: %j', (text, expected) => {
+    expect(parseListingText(text).bedrooms).toBe(expected);
+  });
+
+  test.each([
+    'Au rez-de-chaussée une chambre. À l’étage 3 chambres',
+    'Une suite parentale. À l’étage, 2 chambres',
+    '2 chambres en bas. À l’étage 2 chambres',
+    '3 ou 4 chambres',
+    '4 chambres possibles',
+    'Chambre 2 : 11 m²',
+    'Chambre : 12 m²',
+  ])('is left out of %j', (text) => {
+    expect(parseListingText(text)).not.toHaveProperty('bedrooms');
+  });
+});
+
+describe('floor', () => {
+  test.each([
+    ['Au 6e et dernier étage', 6],
+    ['Au troisième étage', 3],
+    ['3ᵉ étage', 3],
+    ['Au 4ème sans ascenseur', 4],
+    ['Studio en rez-de-chaussée', 0],
+    ['Nombre d’étages\n5\nÉtage\n2', 2],
+    ['Local vélos au rez-de-chaussée, appartement au 2e étage', 2],
+    ['Second floor flat', 2],
+    ['Ground-floor apartment', 0],
+    ['Appartement au 1er étage d’une maison', 1],
+    ['Au 1er étage d’une maison, appartement lumineux', 1],
+    ['Albion House, York\n2 bed flat on the third floor', 3],
+  ])('reads the floor: %j', (text, expected) => {
+    expect(parseListingText(text).floor).toBe(expected);
+  });
+
+  test.each([
+    'Immeuble de 5 étages',
+    'Paris 11ème',
+    'Dernier étage',
+    'À l’étage 3 chambres',
+    'Maison avec au 1er étage deux chambres',
+    'Au rez-de-chaussée : séjour. Au 1er étage : bureau',
+    'Lower ground floor flat',
+  ])('is left out of %j', (text) => {
+    expect(parseListingText(text)).not.toHaveProperty('floor');
+  });
+});
+
+describe('energyClass', () => {
+  test.each([
+    ['GES : B, DPE : E', 'E'],
+    ['Classe énergie\nC\nGES\nA', 'C'],
+    ['DPE classé en D', 'D'],
+    ['DPE A GES A', 'A'],
+    ['DPE : 185 kWh/m²/an (D)', 'D'],
+    ['DPE/GES : D/B', 'D'],
+    ['Council tax band E. EPC rating C', 'C'],
+    ['PEB : B', 'B'],
+    ['DPE\nA\nB\nC\nD\nE\nF\nG\nClasse énergie : F', 'F'],
+  ])('reads the class: %j', (text, expected) => {
+    expect(parseListingText(text).energyClass).toBe(expected);
+  });
+
+  test.each([
+    'DPE à venir',
+    'Le DPE a été réalisé',
+    'DPE d’avril',
+    'DPE en cours, GES B',
+    'Classe énergie A B C D E F G',
+    'Council tax band D',
+  ])('is left out of %j', (text) => {
+    expect(parseListingText(text)).not.toHaveProperty('energyClass');
+  });
+});
