@@ -18,8 +18,14 @@ interface FieldsUpdate extends EditedRecord {
   updatedAt: number;
 }
 
+interface CreationOrDeletion extends EditedRecord {
+  operation: 'create' | 'delete';
+  /** For a text conflict's dismissal: the text field whose edit must be accepted first. */
+  field?: string;
+}
+
 /** What the server must be told about a local write. */
-export type LocalEdit = (EditedRecord & { operation: 'create' | 'delete' }) | FieldsUpdate;
+export type LocalEdit = CreationOrDeletion | FieldsUpdate;
 
 /** Replaces each field's entry. The new one gets the next `sequence` and the first `baseValue`. */
 function enqueueFieldsUpdate(database: Database, searchId: string, update: FieldsUpdate): void {

@@ -6,6 +6,7 @@ import type {
   RatingsByCriterionId,
   VisitFormValues,
   VisitSortOrder,
+  VisitTextField,
 } from '@property-visit-notes/domain';
 
 export interface LocalPhoto extends Photo {
@@ -15,6 +16,10 @@ export interface LocalPhoto extends Photo {
   thumbnailUri: string | null;
   uploadState: PhotoUploadState;
   failedUploadCount: number;
+}
+
+export function isPhotoUnsent({ localUri, uploadState }: LocalPhoto): boolean {
+  return localUri !== null && uploadState !== 'done';
 }
 
 /** A photo whose file is stored but which belongs to no saved visit yet. */
@@ -53,6 +58,13 @@ export interface PhotoTarget {
   searchId: string;
   visitId: string;
   isDraft: boolean;
+}
+
+/** Text typed on this phone that had not reached the server when its visit was removed. */
+export interface UnsentText {
+  addressLabel: string;
+  field: VisitTextField;
+  text: string;
 }
 
 export type PendingRecordType =

@@ -1,4 +1,4 @@
-import { type Locale, LOCALES, type UserProfile } from '@property-visit-notes/domain';
+import type { Locale, UserProfile } from '@property-visit-notes/domain';
 import { action, computed, makeObservable, observableRef } from 'mobx';
 
 import { loadDeviceState, updateDeviceState } from '../database/deviceState';
@@ -6,10 +6,7 @@ import type { Appearance } from '../database/localRecords';
 import type { Database } from '../database/openDatabase';
 import type { DeviceState } from '../database/schema';
 import type { StoreServices } from '../services/StoreServices';
-
-function isSupportedLocale(languageCode: string): languageCode is Locale {
-  return LOCALES.some((locale) => locale === languageCode);
-}
+import { getDefaultLocale } from './getDefaultLocale';
 
 /** Who uses this phone, and its settings. */
 export class DeviceStore {
@@ -50,19 +47,19 @@ export class DeviceStore {
   }
 
   get locale(): Locale {
-    return (
-      this.state.locale ??
-      this.services.deviceLocale.getLanguageCodes().find(isSupportedLocale) ??
-      'en'
-    );
+    return this.state.locale ?? getDefaultLocale(this.services.deviceLocale);
   }
 
   get appearance(): Appearance {
     return this.state.appearance;
   }
 
-  updateState(update: Partial<DeviceState>): void {
-    updateDeviceState(this.database, update);
+  /** `writeRelatedRows` runs in the same transaction. */
+  updateState(update: Partial<DeviceState>, writeRelatedRows?: () => void): void {
+    this.database.transaction(() => {
+      updateDeviceState(this.database, update);
+      writeRelatedRows?.();
+    });
     this.state = { ...this.state, ...update };
   }
 }

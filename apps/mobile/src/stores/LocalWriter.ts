@@ -6,6 +6,7 @@ import type { SearchChanges } from '../database/SearchChanges';
 import { storeSearchChanges } from '../database/storeSearchChanges';
 import type { Clock } from '../services/Clock';
 import type { DeviceStore } from './DeviceStore';
+import type { QueueSummary } from './QueueSummary';
 
 export interface LocalWrite {
   changes: Omit<SearchChanges, 'searchId'>;
@@ -22,6 +23,7 @@ export class LocalWriter {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly device: DeviceStore,
+    private readonly queue: QueueSummary,
     private readonly applyChanges: (changes: SearchChanges) => void,
   ) {
     makeObservable(this, { queuedCommitCount: observable, commitWrites: action });
@@ -45,6 +47,10 @@ export class LocalWriter {
     });
 
     for (const { changes } of writes) this.applyChanges({ ...changes, searchId });
-    if (isSignedIn && writes.some(({ edit }) => edit)) this.queuedCommitCount += 1;
+    const edits = writes.flatMap(({ edit }) => edit ?? []);
+    if (isSignedIn && edits.length > 0) {
+      this.queue.applyEdits(searchId, edits);
+      this.queuedCommitCount += 1;
+    }
   }
 }

@@ -15,6 +15,7 @@ import { applySearchChanges } from './applySearchChanges';
 import type { DeviceStore } from './DeviceStore';
 import { LocalWriter } from './LocalWriter';
 import { createShallowMap } from './observables';
+import { QueueSummary } from './QueueSummary';
 import type { SearchContext } from './SearchContext';
 import { SearchStore } from './SearchStore';
 
@@ -28,6 +29,7 @@ function listPhotoPaths(search: SearchStore | undefined): string[] {
 
 /** Every search on this phone. */
 export class NotebookStore {
+  readonly queue: QueueSummary;
   readonly writer: LocalWriter;
   private readonly searchesById = createShallowMap<SearchStore>();
 
@@ -36,7 +38,8 @@ export class NotebookStore {
     private readonly services: Pick<StoreServices, 'clock' | 'createId' | 'photoFiles'>,
     private readonly device: DeviceStore,
   ) {
-    this.writer = new LocalWriter(database, services.clock, device, (changes) =>
+    this.queue = new QueueSummary(database);
+    this.writer = new LocalWriter(database, services.clock, device, this.queue, (changes) =>
       this.applyChanges(changes),
     );
     makeObservable(this, { searches: computed, applyChanges: action });

@@ -1,7 +1,7 @@
 import type { Visit } from '@property-visit-notes/domain';
 import { groupBy, sortBy } from 'es-toolkit';
 
-import type { ImportedPhoto, LocalPhoto } from '../database/localRecords';
+import { type ImportedPhoto, isPhotoUnsent, type LocalPhoto } from '../database/localRecords';
 import type { LocalWrite } from './LocalWriter';
 import { createShallowMap } from './observables';
 import type { SearchContext } from './SearchContext';
@@ -10,6 +10,8 @@ const NO_PHOTOS: readonly LocalPhoto[] = [];
 
 /** Holds one observable per visit, so an upload's progress re-renders that visit only. */
 export class VisitPhotoStore {
+  /** The photos whose only file is on this phone. */
+  readonly unsentById = createShallowMap<LocalPhoto>();
   private readonly photosByVisitId = createShallowMap<readonly LocalPhoto[]>();
 
   constructor(private readonly context: SearchContext) {}
@@ -64,6 +66,10 @@ export class VisitPhotoStore {
   }
 
   applyPhotos(photos: readonly LocalPhoto[]): void {
+    for (const photo of photos) {
+      if (isPhotoUnsent(photo)) this.unsentById.set(photo.id, photo);
+      else this.unsentById.delete(photo.id);
+    }
     for (const [visitId, changedPhotos] of Object.entries(
       groupBy(photos, (photo) => photo.visitId),
     )) {
@@ -80,11 +86,13 @@ export class VisitPhotoStore {
   removePhoto(photoId: string): void {
     const photo = this.all.find(({ id }) => id === photoId);
     if (!photo) return;
+    this.unsentById.delete(photoId);
     const otherPhotos = this.listPhotos(photo.visitId).filter(({ id }) => id !== photoId);
     this.photosByVisitId.set(photo.visitId, otherPhotos);
   }
 
   removeVisit(visitId: string): void {
+    for (const { id } of this.listPhotos(visitId)) this.unsentById.delete(id);
     this.photosByVisitId.delete(visitId);
   }
 }

@@ -19,6 +19,8 @@ const visitUpdateSchema = visitFieldsSchema.partial();
 
 export class VisitStore {
   readonly byId = createShallowMap<Visit>();
+  /** The visits that have at least one text conflict. */
+  readonly conflictedById = createShallowMap<Visit>();
 
   constructor(private readonly context: SearchContext) {
     makeObservable(this, { all: cachedComputed });
@@ -116,6 +118,17 @@ export class VisitStore {
         },
       },
     ];
+  }
+
+  applyVisit(visit: Visit): void {
+    this.byId.set(visit.id, visit);
+    if (visit.textConflicts.length > 0) this.conflictedById.set(visit.id, visit);
+    else this.conflictedById.delete(visit.id);
+  }
+
+  removeVisit(visitId: string): void {
+    this.byId.delete(visitId);
+    this.conflictedById.delete(visitId);
   }
 
   requireVisit(visitId: string): Visit {

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import type { Deletion, SearchChanges } from '../database/SearchChanges';
 import type { SearchStore } from './SearchStore';
 
@@ -17,7 +19,7 @@ function applyDeletion(search: SearchStore, { recordType, recordId }: Deletion):
       search.ratings.removeCriterion(recordId);
       break;
     case 'visit':
-      search.visits.byId.delete(recordId);
+      search.visits.removeVisit(recordId);
       search.ratings.removeVisit(recordId);
       search.photos.removeVisit(recordId);
       search.drafts.byVisitId.delete(recordId);
@@ -33,12 +35,13 @@ function applyDeletion(search: SearchStore, { recordType, recordId }: Deletion):
 
 /** Mirrors `storeSearchChanges` in memory. Call it inside a MobX action, after the commit. */
 export function applySearchChanges(search: SearchStore, changes: SearchChanges): void {
-  if (changes.search) search.record = changes.search;
+  // Every pull carries the search, and every visit card observes it.
+  if (changes.search && !isEqual(changes.search, search.record)) search.record = changes.search;
   if (changes.preferences) search.preferences = changes.preferences;
   changes.members?.forEach((member) => search.members.byUserId.set(member.userId, member));
   changes.criteria?.forEach((criterion) => search.criteria.byId.set(criterion.id, criterion));
   changes.priorities?.forEach((priority) => search.priorities.applyPriority(priority));
-  changes.visits?.forEach((visit) => search.visits.byId.set(visit.id, visit));
+  changes.visits?.forEach((visit) => search.visits.applyVisit(visit));
   changes.ratings?.forEach((ratings) => search.ratings.applyRatings(ratings));
   search.photos.applyPhotos(changes.photos ?? []);
   changes.drafts?.forEach((draft) => search.drafts.byVisitId.set(draft.visitId, draft));

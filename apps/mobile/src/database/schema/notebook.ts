@@ -139,6 +139,7 @@ export const photos = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.searchId, table.id] }),
     index('photosByVisit').on(table.searchId, table.visitId),
+    index('photosByTransferState').on(table.uploadState, table.localUri, table.thumbnailUri),
   ],
 );
 

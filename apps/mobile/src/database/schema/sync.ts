@@ -1,7 +1,9 @@
 import type { ErrorCode } from '@property-visit-notes/protocol';
-import { integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import type { PendingRecordType } from '../localRecords';
+import type { PendingRecordType, UnsentText } from '../localRecords';
+import { searches } from './notebook';
 
 /** The push queue. It has no foreign key: a deletion's entry outlives its record. */
 export const pendingChanges = sqliteTable(
@@ -16,7 +18,7 @@ export const pendingChanges = sqliteTable(
     recordId: text().notNull(),
     /** The visit that the record is or belongs to. */
     visitId: text(),
-    /** Empty for a creation or a deletion. */
+    /** An update's field, or the text field whose edit a conflict's dismissal waits for. */
     field: text().notNull().default(''),
     value: text({ mode: 'json' }),
     baseValue: text(),
@@ -26,11 +28,35 @@ export const pendingChanges = sqliteTable(
   (table) => [
     uniqueIndex('pendingChangesByField').on(
       table.searchId,
-      table.recordType,
-      table.recordId,
       table.operation,
+      table.recordId,
+      table.recordType,
       table.field,
     ),
+    index('pendingChangesByVisit').on(table.searchId, table.visitId),
+    index('rejectedChanges')
+      .on(table.rejectionCode)
+      .where(sql`rejectionCode is not null`),
   ],
 );
 export type PendingChange = typeof pendingChanges.$inferSelect;
+
+/** The `syncTimestamp` of each search's last pull. A search without a row is pulled from 0. */
+export const pullCursors = sqliteTable('pullCursors', {
+  searchId: text()
+    .primaryKey()
+    .references(() => searches.id, { onDelete: 'cascade' }),
+  since: integer().notNull(),
+});
+
+/** What a sync removed from this phone, kept until the user dismisses it. */
+export const notices = sqliteTable('notices', {
+  id: integer().primaryKey({ autoIncrement: true }),
+  kind: text().$type<'searchRemoved' | 'visitRemoved'>().notNull(),
+  searchTitle: text().notNull(),
+  /** Null for `searchRemoved`. */
+  addressLabel: text(),
+  unsentTexts: text({ mode: 'json' }).$type<UnsentText[]>().notNull(),
+  unsentPhotoCount: integer().notNull(),
+});
+export type Notice = typeof notices.$inferSelect;

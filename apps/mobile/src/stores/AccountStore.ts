@@ -1,0 +1,150 @@
+import {
+  displayNameSchema,
+  emailSchema,
+  signInCodeSchema,
+  type UserProfile,
+} from '@property-visit-notes/domain';
+import { noop, sumBy } from 'es-toolkit';
+
+import type { ApiFailure, ApiResult } from '../services/ApiResult';
+import type { StoreServices } from '../services/StoreServices';
+import type { AccountData, AccountStores } from './AccountData';
+import { INVALID_INPUT, SUCCESS } from './apiResults';
+import type { SearchStore } from './SearchStore';
+
+export type SignInFailure =
+  | ApiFailure
+  /** The phone holds the data of another account, which must sign out first. */
+  | { kind: 'otherAccount' }
+  /** The keychain or SQLite refused the write. */
+  | { kind: 'storageFailed' };
+export type SignInResult = { ok: true } | { ok: false; failure: SignInFailure };
+
+export interface UnsentCounts {
+  changeCount: number;
+  draftCount: number;
+  photoCount: number;
+}
+
+const OTHER_ACCOUNT: SignInResult = { ok: false, failure: { kind: 'otherAccount' } };
+
+/** Sign-in, the profile, sign-out and account deletion. */
+export class AccountStore {
+  private sessionClosure = Promise.resolve();
+
+  constructor(
+    private readonly services: Pick<StoreServices, 'authClient' | 'tokenStorage'>,
+    private readonly stores: AccountStores,
+    private readonly accountData: AccountData,
+  ) {}
+
+  get profile(): UserProfile | null {
+    return this.stores.device.account;
+  }
+
+  get needsDisplayName(): boolean {
+    return this.profile?.displayName === '';
+  }
+
+  /** The app keeps working; signing in again with `profile.email` resumes sync. */
+  get isSessionExpired(): boolean {
+    return this.stores.sync.status === 'sessionExpired';
+  }
+
+  /** What signing out now would lose. */
+  get unsentCounts(): UnsentCounts {
+    const { notebook, sync } = this.stores;
+    return {
+      changeCount: sync.pendingChangeCount,
+      draftCount: sumBy(notebook.searches, ({ drafts }) => drafts.byVisitId.size),
+      photoCount: sync.pendingPhotoCount,
+    };
+  }
+
+  /** The searches that relatives will lose when this account is deleted. */
+  get ownedSharedSearches(): SearchStore[] {
+    return this.stores.notebook.searches.filter(
+      ({ isOwner, members }) => isOwner && members.isShared,
+    );
+  }
+
+  async requestCode(typedEmail: string, signal?: AbortSignal): Promise<SignInResult> {
+    const email = emailSchema.safeParse(typedEmail).data;
+    if (!email) return INVALID_INPUT;
+    if (this.profile && this.profile.email !== email) return OTHER_ACCOUNT;
+    return this.services.authClient.requestCode(email, this.stores.device.locale, signal);
+  }
+
+  /** Signs in, moves the local searches into the account, and starts a sync without waiting for it. */
+  async verifyCode(
+    typedEmail: string,
+    typedCode: string,
+    signal?: AbortSignal,
+  ): Promise<SignInResult> {
+    const email = emailSchema.safeParse(typedEmail).data;
+    const code = signInCodeSchema.safeParse(typedCode).data;
+    if (!email || !code) return INVALID_INPUT;
+    const result = await this.services.authClient.verifyCode(email, code, signal);
+    if (!result.ok) return result;
+    // A sign-out that is still waiting for the server would clear the new tokens.
+    await this.sessionClosure;
+
+    const { user, ...tokens } = result.value;
+    if (this.profile && this.profile.id !== user.id) return OTHER_ACCOUNT;
+    try {
+      await this.services.tokenStorage.writeTokens(tokens);
+      this.accountData.storeAccount(user);
+    } catch {
+      return { ok: false, failure: { kind: 'storageFailed' } };
+    }
+    void this.stores.sync.syncNow();
+    return SUCCESS;
+  }
+
+  async setDisplayName(typedName: string, signal?: AbortSignal): Promise<ApiResult> {
+    const displayName = displayNameSchema.safeParse(typedName).data;
+    if (!displayName) return INVALID_INPUT;
+    const result = await this.services.authClient.updateProfile({ displayName }, signal);
+    if (!result.ok) return result;
+
+    const { device, sync } = this.stores;
+    if (this.profile?.id === result.value.id) device.updateState({ account: result.value });
+    void sync.syncNow();
+    return SUCCESS;
+  }
+
+  /** Sends what it can, then signs out, unless that would lose something (see `unsentCounts`). */
+  async signOut(): Promise<'signedOut' | 'hasUnsentData'> {
+    await this.stores.sync.sendUnsentData();
+    if (Object.values(this.unsentCounts).some((count) => count > 0)) return 'hasUnsentData';
+    await this.forceSignOut();
+    return 'signedOut';
+  }
+
+  /** Removes the account's data from this phone at once, sent or not, then ends the session. */
+  async forceSignOut(): Promise<void> {
+    this.accountData.removeAccount();
+    this.sessionClosure = this.closeSession();
+    await this.sessionClosure;
+  }
+
+  /** Removes nothing from this phone unless the server confirms the deletion. */
+  async deleteAccount(): Promise<ApiResult> {
+    const result = await this.services.authClient.deleteAccount();
+    if (!result.ok) return result;
+    this.accountData.removeAccount();
+    await this.clearStaleTokens();
+    return result;
+  }
+
+  /** The iOS keychain outlives an uninstall. When it refuses, the next launch tries again. */
+  async clearStaleTokens(): Promise<void> {
+    if (!this.profile) await this.services.tokenStorage.clearTokens().catch(noop);
+  }
+
+  // A session that the server is not told about expires by itself.
+  private async closeSession(): Promise<void> {
+    if (this.stores.sync.runner.isOnline) await this.services.authClient.signOut();
+    await this.clearStaleTokens();
+  }
+}
