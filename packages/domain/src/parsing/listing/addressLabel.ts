@@ -25,14 +25,20 @@ const ENGLISH_STREET = joinPatterns(
   /(?:,? [A-Z]{1,2}\d[A-Z\d]?\b)?/,
 );
 /** "Paris 11e" */
-const CITY_DISTRICT = /\b(?:Paris|Lyon|Marseille) \d{1,2}(?:er|ème|eme|e)\b/;
+const CITY_DISTRICT = /\b(?:Paris|Lyon|Marseille) \d{1,2}(?:er|ème|eme|e)\b/i;
 /** "Nantes (44000)", "44000 Nantes" */
 const CITY_WITH_POSTCODE = matchAny(
   joinPatterns(PROPER_NAME, / \(\d{2}(?:\d{3})?\)| \d{5}(?=$|\n)/),
   joinPatterns(/\b\d{5} (?!E(?:UR|ur))/, PROPER_NAME),
 );
+const NOT_A_FACT =
+  /(?![ÉE]tage|RDC|Rez-|DPE|Prix|Loyer|Terra[is]|Jardin|Balcon|Parking|Garage|Cave\b)/;
 /** "à vendre - Nantes", "65 m² à Nantes" */
-const CITY_IN_TITLE = joinPatterns(/(?<=(?:vendre|louer|m²|m2|pièces?) [-–à] )/, PROPER_NAME);
+const CITY_IN_TITLE = joinPatterns(
+  /(?<=(?:vendre|louer|m²|m2|pièces?) [-–à] )/,
+  NOT_A_FACT,
+  PROPER_NAME,
+);
 
 const ADDRESSES_BY_PRECISION = [
   FRENCH_STREET,

@@ -62,14 +62,16 @@ const ROLES_BY_SUFFIX: CategoryPatterns<AmountRole> = [
   ['other', /^ (?:ttc )?(?:de |d')(?:honoraires|frais|travaux|caution|depot|taxe|apport|remise)/],
   ['other', /^ (?:deposit|ground rent)\b(?! ?:| ?[£$€])/],
   ['charges', /^ (?:de |pour les )(?:charges?|provisions?|forfait)|^ service charge(?! ?:| ?£)/],
+  ['charges', /^\/mo hoa\b/],
   ['netPrice', joinPatterns(/^ \(?/, FEES_EXCLUDED, /(?! de notaire| ?:? ?\d)/)],
   ['price', joinPatterns(/^ \(?/, FEES_INCLUDED)],
 ];
 
-/** Cost words that introduce no amount: "faibles charges", or a button such as "simuler mon pret". */
+/** Cost words that may precede a price: "faibles charges", or the button "simuler mon pret". */
 const SALES_PHRASE = matchAny(
-  /(?:faibles?|peu de|pas de) (?:charges|frais)(?= \d{2,3}[ .']?\d{3}| -|,)|sans frais|no fees/,
+  /(?:faibles?|peu de|pas de) (?:charges|frais)(?= $| -|,)|sans frais|no fees/,
   /frais de notaire (?:reduits|offerts)/,
+  joinPatterns(FEES_INCLUDED, /\n/),
   /^(?:simule|estime|finance|calcul|get ).{0,45}\n/,
 );
 
@@ -82,12 +84,13 @@ const OPTIONAL_EXTRA = matchAny(
 /** "entre 900 € et 1 300 €": both ends of an estimate. */
 const RANGE_START = /\b(?:entre|between)\s(?:[^a-z]{1,14}(?:euros?|eur)?\s?(?:et|and)\s)?$/;
 
-export function findAmountRole(mention: Mention): AmountRole {
+export function findAmountRole(mention: Mention, isRecurring: boolean): AmountRole {
   const { label, textBefore, textAfter } = mention;
   if (OPTIONAL_EXTRA.test(label) || RANGE_START.test(textBefore)) return 'other';
+  const costLabel = isRecurring ? label : label.replace(SALES_PHRASE, '');
   return (
     findCategory(textAfter, ROLES_BY_SUFFIX) ??
-    findNearestCategory(label.replace(SALES_PHRASE, ''), ROLES_BY_LABEL) ??
+    findNearestCategory(costLabel, ROLES_BY_LABEL) ??
     'unlabelled'
   );
 }

@@ -75,7 +75,8 @@ export function findAmounts(text: string): Amount[] {
     const digits = digitsBeforeSign ?? digitsAfterSign ?? digitsWithoutSign ?? '';
     const value = parseNumber(digits, 'amount');
     if (value === null || AMBIGUOUS_DISTRICT.test(mention.label + digits)) return [];
-    return { ...mention, value, role: findAmountRole(mention), period: findPeriod(mention) };
+    const period = findPeriod(mention);
+    return { ...mention, value, period, role: findAmountRole(mention, period !== undefined) };
   });
 }
 

@@ -24,16 +24,18 @@ const AREA = joinPatterns(
   /\s?/,
   matchAny(SQUARE_METRES, captureGroup('squareFeet', SQUARE_FEET)),
 );
+/** "45m250", from "45m²50". */
+const DECIMALS_AFTER_UNIT = /(\d) ?m2(\d\d)(?![ .']?\d)/g;
 
 function findAreas(text: string): Area[] {
-  return findMentions(text, AREA).flatMap((mention) => {
+  return findMentions(text.replace(DECIMALS_AFTER_UNIT, '$1,$2 m2'), AREA).flatMap((mention) => {
     const { digits = '', squareFeet } = mention.groups;
     const isConverted = squareFeet !== undefined;
     // Square feet have no decimals, so "1,076" is read like an amount.
     const value = parseNumber(digits, isConverted ? 'amount' : 'area');
     if (value === null) return [];
     const valueM2 = isConverted ? round(value * M2_PER_SQUARE_FOOT, 1) : value;
-    return { valueM2, isConverted, role: findAreaRole(mention) };
+    return { valueM2, isConverted, role: findAreaRole(mention, valueM2) };
   });
 }
 

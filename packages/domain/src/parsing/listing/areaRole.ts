@@ -49,7 +49,12 @@ const OVERALL_SUFFIX =
   /^ \(?(?:au sol|utiles?|au total)|^,? \(?dont [\d,.]{1,6} ?m2 (?:hab|loi|carrez)/;
 const OVERALL_LABEL = /\b(?:au sol|totale|utile)\b/;
 /** A field's name alone: "surface : ", "size\n". */
-const AREA_FIELD = /^\W{0,3}(?:surface|superficie|size|area)\W{1,3}$/;
+const AREA_FIELD = /^\W{0,3}(?:surface|superficie|size|area|floor)\W{1,3}$/;
+/** The title on the line above a card's area: "appartement avec balcon\n". */
+const TITLE_LINE = joinPatterns(/^/, DWELLING, /[^:]{0,45}\n$/);
+/** "maison 3 chambres de 90 m2": above `MAX_BEDROOM_AREA_M2`, the area is the dwelling's. */
+const DWELLING_WITH_BEDROOMS = joinPatterns(DWELLING, /.{1,20} chambres? (?:de|d'environ) $/);
+const MAX_BEDROOM_AREA_M2 = 40;
 /** ", d'une surface de": after a comma, the subject is the dwelling again. */
 const DETACHED_AREA_PHRASE = /, (?:d'une|offrant une|pour une) (?:surface|superficie)/;
 const AREA_NOUN = matchWords('surface|superficie|size|area|offre|developpe|offering|extending');
@@ -63,7 +68,7 @@ const PART_ITEM = joinPatterns(/^\W{0,3}/, PART, /[^,|]{0,12}$/);
 const ENUMERATION_LABEL = ', ';
 
 function findRoleByLabel({ label, isAtLineStart }: Mention): AreaRole {
-  if (AREA_FIELD.test(label)) return 'living';
+  if (AREA_FIELD.test(label) || TITLE_LINE.test(label)) return 'living';
   if (PART_ITEM.test(label) || label === ENUMERATION_LABEL) return 'other';
 
   const role = findNearestCategory(label, ROLES_BY_LABEL);
@@ -73,9 +78,10 @@ function findRoleByLabel({ label, isAtLineStart }: Mention): AreaRole {
   return isAtLineStart || AREA_NOUN.test(label) || !COMPLEMENT.test(label) ? 'overall' : 'other';
 }
 
-export function findAreaRole(mention: Mention): AreaRole {
+export function findAreaRole(mention: Mention, valueM2: number): AreaRole {
   const { label, textAfter } = mention;
   if (POSSIBILITY.test(label)) return 'other';
+  if (valueM2 > MAX_BEDROOM_AREA_M2 && DWELLING_WITH_BEDROOMS.test(label)) return 'overall';
   const role = findCategory(textAfter, ROLES_BY_SUFFIX) ?? findRoleByLabel(mention);
   return role === 'living' && OVERALL_SUFFIX.test(textAfter) ? 'overall' : role;
 }

@@ -26,7 +26,7 @@ const NUMBER_WORDS = [
   'six',
   'sept|seven',
   'huit|eight',
-  'neuf|nine',
+  '(?<!a |etat |tout )neuf|nine',
   'dix|ten',
 ].map((words) => matchWords(words));
 

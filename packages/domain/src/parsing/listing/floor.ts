@@ -28,7 +28,7 @@ const ORDINAL = matchAny(/\d{1,3} ?(?:i?eme|i?ere?|em|e|°|st|nd|rd|th)/, ...ORD
 
 /** "etage 2/5", "etage : 3", but not "a l'etage 3 chambres" or "etage : 3 chambres". */
 const FLOOR_FIELD = joinPatterns(
-  /\b(?<!l'|d'|(?:\d|\de|eme|er|st|nd|rd|th) )(?:etage(?: de votre bien| du bien)?|floor)/,
+  /\b(?<!l'|d'|\d(?:e|eme|er|st|nd|rd|th) |premier |ieme |first |second |ground )(?:etage(?: de votre bien| du bien)?|floor)/,
   FIELD_SEPARATOR,
   captureGroup('floor', matchAny(/-?\d{1,3}/, GROUND_FLOOR)),
   /(?:er|eme|e)?(?=$|\n| ?[/|(-]|[,.](?!\d)| (?:sur|of|avec|sans)\b| [a-z]{3,12} ?:)/,

@@ -9,6 +9,10 @@ function isPossibleSalePrice({ value, period, role }: Amount): boolean {
   return period === undefined && value > minValue;
 }
 
+function hasAgencyFees({ textBefore, textAfter }: Amount): boolean {
+  return /honoraires|frais d'agence|fees/.test(`${textBefore} ${textAfter}`);
+}
+
 /** Returns the asking price, which includes the agency's fees when the text gives both prices. */
 export function findSalePrice(amounts: Amount[]): Amount | undefined {
   const candidates = amounts.filter(isPossibleSalePrice);
@@ -20,5 +24,6 @@ export function findSalePrice(amounts: Amount[]): Amount | undefined {
   const prominentPrice = prices.find(
     ({ role, isAtLineStart }) => role === 'price' || isAtLineStart,
   );
-  return prominentPrice ?? prices[0] ?? netPrice;
+  const privateSalePrice = netPrice && !hasAgencyFees(netPrice) ? netPrice : undefined;
+  return prominentPrice ?? prices[0] ?? privateSalePrice;
 }

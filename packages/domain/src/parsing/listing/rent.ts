@@ -58,12 +58,21 @@ function isPossibleRent({ role, period, value }: Amount): boolean {
   return value <= MAX_MONTHLY_RENT && ['rent', 'price', 'unlabelled'].includes(role);
 }
 
+function isAloneOnLine({ isAtLineStart, textAfter }: Amount): boolean {
+  return isAtLineStart && textAfter.startsWith('\n');
+}
+
 /** Returns the rent, preferring the figure that portals display: monthly, with charges. */
 export function findRent(amounts: Amount[]): Amount | undefined {
   const candidates = amounts.filter(isPossibleRent);
   const explicitRents = candidates.filter(isExplicitRent);
+  const headlineRent = candidates.slice(0, 1).find(isAloneOnLine);
   const monthlyRents = explicitRents.filter(({ period = 'month' }) => period === 'month');
   return (
-    monthlyRents.find(findAdjacentInclusion) ?? monthlyRents[0] ?? explicitRents[0] ?? candidates[0]
+    monthlyRents.find(findAdjacentInclusion) ??
+    headlineRent ??
+    monthlyRents[0] ??
+    explicitRents[0] ??
+    candidates[0]
   );
 }

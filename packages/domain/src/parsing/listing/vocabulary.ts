@@ -23,10 +23,13 @@ export const LEVEL = matchWords(
   'etage|rdc|rez|niveau|en haut|en bas|palier|floor|upstairs|downstairs|landing',
 );
 
-/** Introduces what the dwelling could have: "possibilite de creer 2 chambres". */
-export const POSSIBILITY = matchWords(
-  'possibilites?|possibles?|possibility|pouvant|creer|creation|amenager|transformable|convertible',
-  'potentiel (?:de|pour)|potential (?:for|to)|could|anciennement|ancien(?= ?$)|origine|formerly',
+/** Ends a label that introduces what the dwelling could have: "possibilite de creer ". */
+export const POSSIBILITY = joinPatterns(
+  matchWords(
+    'possibilite|possible|possibility|pouvant|creer|creation|amenager|transformable|convertible',
+    "potentiel de|potential (?:for|to)|could|anciennement|ancien(?= $)|a l'origine|formerly",
+  ),
+  /[^,|)]{0,60}$/,
 );
 
 /** "2 bed flat": it outranks the name of a building, such as "albion house". */

@@ -50,7 +50,7 @@ describe('addressLabel', () => {
     expect(parseListingText(text).addressLabel).toBe(expected);
   });
 
-  test.each(['Maison au calme', 'Agence du Port, 3 rue Victor Hugo'])(
+  test.each(['Maison au calme', '95 m² - Terrain 600 m²', 'Agence du Port, 3 rue Victor Hugo'])(
     'is left out of %j',
     (text) => {
       expect(parseListingText(text)).not.toHaveProperty('addressLabel');

@@ -5,6 +5,7 @@ import { parseListingText } from '../../../src/parsing';
 describe('areaM2', () => {
   test.each([
     ['65M2', 65],
+    ['45m²50', 45.5],
     ['65 mètres carrés', 65],
     ['Surface\n65 m²', 65],
     ['65 sqm', 65],
@@ -19,6 +20,8 @@ describe('areaM2', () => {
     ['Surface du terrain\n800 m²\nSurface habitable\n120 m²', 120],
     ['Séjour de 32 m² dans cette maison de 110 m²', 110],
     ['T3 avec terrasse - 65 m²', 65],
+    ['Appartement avec balcon\n70 m²', 70],
+    ['Maison 3 chambres de 90 m²', 90],
     ['4 pièces 3 chambres 81 m²', 81],
     ['Set in a 900 m2 plot, a house of 140 m2', 140],
     ['180 m²\nAvec un studio de 25 m²', 180],
@@ -82,6 +85,7 @@ describe('bedrooms', () => {
   test.each([
     ['Trois belles chambres', 3],
     ['3 ch.', 3],
+    ['Parking possible, parquet d’origine, 2 chambres', 2],
     ['Pièces 4 Chambres 2', 2],
     ['BEDROOMS\n3\nBATHROOMS\n2', 3],
     ['Two double bedrooms', 2],
@@ -105,6 +109,7 @@ describe('bedrooms', () => {
     'Au rez-de-chaussée une chambre. À l’étage 3 chambres',
     'Une suite parentale. À l’étage, 2 chambres',
     '2 chambres en bas. À l’étage 2 chambres',
+    'Refait à neuf chambre sur cour',
     '3 ou 4 chambres',
     '4 chambres possibles',
     'Chambre 2 : 11 m²',
@@ -119,6 +124,7 @@ describe('floor', () => {
     ['Au 6e et dernier étage', 6],
     ['Au troisième étage', 3],
     ['3ᵉ étage', 3],
+    ['44 m² Étage 2/–', 2],
     ['Au 4ème sans ascenseur', 4],
     ['Studio en rez-de-chaussée', 0],
     ['Nombre d’étages\n5\nÉtage\n2', 2],

@@ -39,6 +39,8 @@ describe('price', () => {
     ['Possibilité d’un garage au prix de 25 000 €. Prix : 310 000 €', 310000],
     ['Appartement avec parking 245 000 €', 245000],
     ['T2 faibles charges 145 000 €', 145000],
+    ['Honoraires inclus\n210 000 €', 210000],
+    ['Particulier, 200 000 € net vendeur', 200000],
     ['SAS au capital de 50 000 €. Maison 180 000 €', 180000],
     ['245 000 €\nÀ partir de 1 150 €/mois', 245000],
     ['Simuler mon prêt\n245 000 €', 245000],
@@ -57,6 +59,7 @@ describe('price', () => {
     ['Loyer hors charges : 700 €. Loyer charges comprises : 750 €', 750],
     ['Loyer de référence majoré : 810 €. Loyer : 790 €', 790],
     ['Location studio Dijon 450 €', 450],
+    ['T2 à louer\n750 €\nLoyer 700 € + charges 50 €', 750],
     ['£300 pw (£1,295 pcm)', 1295],
     ['Deposit: £1,500\n£1,300 pcm', 1300],
     ['Loyer annuel : 14 400 €', 1200],
@@ -73,6 +76,7 @@ describe('price', () => {
     'Dépenses d’énergie entre 900 € et 1 300 € par an',
     'Viager, bouquet 60 000 €, rente 700 €/mois',
     'Tu me dois 150 €',
+    'Prix hors honoraires : 200 000 €',
     'Prix : 900 000 000 €',
   ])('is left out of %j', (text) => {
     expect(parseListingText(text)).not.toHaveProperty('price');
@@ -126,6 +130,8 @@ describe('monthlyCharges', () => {
     ['Service charge £1,800 pa. Ground rent £250 pa', 150],
     ['Monthly service charge: £150', 150],
     ['HOA fees: $150/mo', 150],
+    ['$150/mo HOA', 150],
+    ['Faibles charges 150 €/mois', 150],
   ])('converts the charges to a month: %j', (text, expected) => {
     expect(parseListingText(text).monthlyCharges).toBe(expected);
   });
