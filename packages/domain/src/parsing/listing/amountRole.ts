@@ -61,8 +61,8 @@ const ROLES_BY_SUFFIX: CategoryPatterns<AmountRole> = [
   ['other', /^ ?(?:\/|par|le|du|au|per) ?(?:m2|metre|sq|pi2|person|nuit|night)|^ ?(?:psf|pppw)/],
   ['other', /^ (?:ttc )?(?:de |d')(?:honoraires|frais|travaux|caution|depot|taxe|apport|remise)/],
   ['other', /^ (?:deposit|ground rent)\b(?! ?:| ?[£$€])/],
-  ['charges', /^ (?:de |pour les )(?:charges?|provisions?|forfait)|^ service charge(?! ?:| ?£)/],
-  ['charges', /^\/mo hoa\b/],
+  ['charges', /^(?: par mois| ?\/ ?mois)? (?:de |pour les )(?:charges?|provisions?|forfait)/],
+  ['charges', /^\/mo hoa\b|^ service charge(?! ?:| ?£)/],
   ['netPrice', joinPatterns(/^ \(?/, FEES_EXCLUDED, /(?! de notaire| ?:? ?\d)/)],
   ['price', joinPatterns(/^ \(?/, FEES_INCLUDED)],
 ];

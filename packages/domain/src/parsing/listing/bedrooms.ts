@@ -42,23 +42,48 @@ function hasSeparateBedroom(text: string): boolean {
   );
 }
 
-/** Returns the first count of a description if the later ones repeat it or add up to it. */
-function findDescribedTotal(text: string, [first, ...others]: Count[]): number | undefined {
-  if (first === undefined) return undefined;
-  const details = others.filter(({ label }) => !SUBSET_LABEL.test(label));
-  if (details.length > 1 && sumBy(details, ({ value }) => value) === first.value)
-    return first.value;
-
-  const hasOtherBedrooms = details.some(
-    ({ value, textBefore }) => value !== first.value || LEVEL.test(textBefore),
-  );
-  return hasOtherBedrooms || hasSeparateBedroom(text) ? undefined : first.value;
+function sumCounts(counts: Count[]): number {
+  return sumBy(counts, ({ value }) => value);
 }
 
-/** Returns the total number of bedrooms. Those listed level by level are never added up. */
-export function findBedrooms(text: string, counts: Count[]): number | undefined {
+/** True when equal `counts` name the same bedrooms: added up, they would leave no living room. */
+function isRepetition(counts: Count[], roomCount: number | undefined): boolean {
+  if (new Set(counts.map(({ value }) => value)).size > 1) return false;
+  if (roomCount !== undefined) return sumCounts(counts) >= roomCount;
+  return counts.every(({ value, textBefore }) => value > 1 && !LEVEL.test(textBefore));
+}
+
+/** Returns the sum of bedrooms listed one by one, if it leaves the usual 1 or 2 living rooms. */
+function findEnumeratedTotal(counts: Count[], roomCount = 0): number | undefined {
+  const total = sumCounts(counts);
+  return [1, 2].includes(roomCount - total) ? total : undefined;
+}
+
+function findDescribedTotal(
+  text: string,
+  counts: Count[],
+  roomCount: number | undefined,
+): number | undefined {
+  const [first, ...others] = counts;
+  if (first === undefined) return undefined;
+  const details = others.filter(({ label }) => !SUBSET_LABEL.test(label));
+  if (details.length > 1 && sumCounts(details) === first.value) return first.value;
+  if (hasSeparateBedroom(text)) return undefined;
+  if (details.length === 0 || isRepetition([first, ...details], roomCount)) return first.value;
+
+  const isFirstPartial = first.value === 1 || LEVEL.test(first.textBefore);
+  return isFirstPartial ? findEnumeratedTotal([first, ...details], roomCount) : undefined;
+}
+
+export function findBedrooms(
+  text: string,
+  counts: Count[],
+  roomCount: number | undefined,
+): number | undefined {
   const bedroomCounts = counts.filter(
     ({ noun, textAfter }) => BEDROOM_NOUN.test(noun) && !SERVICE_ROOM_SUFFIX.test(textAfter),
   );
-  return bedroomCounts.find(isStatedTotal)?.value ?? findDescribedTotal(text, bedroomCounts);
+  return (
+    bedroomCounts.find(isStatedTotal)?.value ?? findDescribedTotal(text, bedroomCounts, roomCount)
+  );
 }

@@ -55,7 +55,7 @@ const OTHER_SUBJECT = matchAny(
 );
 /** "au rez-de-chaussee : une entree", "first floor landing": one level of a house. */
 const LEVEL_DESCRIPTION =
-  /^ ?:|^,?\s(?:une?|vous|on|\d chambres|entree|cuisine|sejour|salon|landing|entrance|hall)\b/;
+  /^ ?:|^,?\s(?:une?|vous|on|\d chambres|entree|cuisine|sejour|salon)\b|^,? (?:landing|entrance|hall|are|is|there|you)\b/;
 
 function parseFloor({ groups: { floor = '' } }: Mention): number {
   const wordIndex = ORDINAL_WORDS.findIndex((words) => words.test(floor));

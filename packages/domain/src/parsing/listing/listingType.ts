@@ -18,6 +18,7 @@ const RENT_WORDS = matchAny(
   matchWords('a louer|propos\\w{1,3} (?:a la|en) location|je loue|to rent|to let|for rent'),
   joinPatterns(/(?<!(?:ideal|pour|en|la|de|une) )\b(?:location|loue)/, TITLE_SUBJECT),
 );
+const RENT_TERMS = /honoraires (?:a la )?charge (?:du )?locataire|depot de garantie/;
 /** Terms of a sale. With one of them, a rent in the text is a sitting tenant's. */
 const SALE_TERMS = matchWords(
   /vendue? (?:louee?|occupee?|libre|avec)|charge (?:du |de l')?(?:vendeur|acquereur)/,
@@ -30,7 +31,7 @@ export function findListingType(text: string, amounts: Amount[]): ListingType | 
   const hasSalePrice = salePrice !== undefined && salePrice.value > MAX_MONTHLY_RENT;
   const hasRent = rent !== undefined && isExplicitRent(rent);
   const hasSaleWords = SALE_WORDS.test(text) || SALE_TERMS.test(text);
-  const hasRentWords = RENT_WORDS.test(text);
+  const hasRentWords = RENT_WORDS.test(text) || RENT_TERMS.test(text);
 
   if (hasSalePrice) {
     const isRentFirst = hasRent && amounts.indexOf(rent) < amounts.indexOf(salePrice);

@@ -69,12 +69,13 @@ export function parseListingText(text: string): ParsedListing {
   const collapsedBody = collapseWhitespace(body);
   const normalizedBody = normalizeText(body);
   const counts = findCounts(normalizedBody);
+  const rooms = findRooms(normalizedBody, counts);
   return pickValidFields({
     addressLabel: findAddressLabel(collapsedBody),
     ...findFinancialFields(normalizedBody),
     areaM2: findAreaM2(normalizedBody),
-    rooms: findRooms(normalizedBody, counts),
-    bedrooms: findBedrooms(normalizedBody, counts),
+    rooms,
+    bedrooms: findBedrooms(normalizedBody, counts, rooms),
     floor: findFloor(normalizedBody),
     energyClass: findEnergyClass(normalizedBody),
     contactPhone: findContactPhone(collapsedBody),

@@ -23,7 +23,8 @@ const INCLUSION_BY_WORDS: CategoryPatterns<boolean> = [
 /** After a rent: "700 € + 50 € de charges", "750 € dont 50 € de charges". */
 const INCLUSION_BY_SUFFIX: CategoryPatterns<boolean> = [
   ...INCLUSION_BY_WORDS.map(
-    ([isIncluded, words]) => [isIncluded, joinPatterns(/^[^\d.,(]{0,14}\(?/, words)] as const,
+    ([isIncluded, words]) =>
+      [isIncluded, joinPatterns(/^(?!\W{1,3}loyer)[^\d.,(]{0,14}\(?/, words)] as const,
   ),
   [false, /^[^\d.]{0,14}(?:\+|plus ).{0,30}charges/],
   [true, /^[^\d.]{0,14}dont .{0,30}charges/],

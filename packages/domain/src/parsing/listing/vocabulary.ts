@@ -2,7 +2,7 @@ import { joinPatterns, matchAny, matchWords } from './patterns';
 
 const HOUSE = matchWords(
   'maison(?:nette)?|villa|pavillon|longere|fermette|mas|bastide|chalet|manoir|demeure',
-  '(?:une|ancienne|de) ferme|echoppe|(?:town|farm)?house|cottage|bungalow|detached',
+  '(?:une|ancienne|de) ferme|echoppe|(?:town|farm)?house|cottage|bungalow|detached|terraced|(?:end of|mid)[- ]terrace',
 );
 const STUDIO = matchWords('(?<!du )studio|studette');
 const APARTMENT = matchWords(

@@ -99,6 +99,7 @@ describe('bedrooms', () => {
     ['Maison 4 chambres. En bas une chambre, à l’étage 3 chambres', 4],
     ['Elle offre 4 chambres dont une suite parentale', 4],
     ['2 chambres, possibilité 3 chambres', 2],
+    ['Maison 5 pièces. En bas une chambre. À l’étage 3 chambres', 4],
     ['Elle offre 5 chambres. En bas 2 chambres. En haut 3 chambres', 5],
     ['T2 lumineux : séjour, une chambre. Atouts : une chambre sur cour', 1],
   ])('reads the total among partial counts: %j', (text, expected) => {
@@ -110,6 +111,7 @@ describe('bedrooms', () => {
     'Une suite parentale. À l’étage, 2 chambres',
     '2 chambres en bas. À l’étage 2 chambres',
     'Refait à neuf chambre sur cour',
+    'Séjour, 1 chambre sur rue, 1 chambre sur cour',
     '3 ou 4 chambres',
     '4 chambres possibles',
     'Chambre 2 : 11 m²',
@@ -146,6 +148,8 @@ describe('floor', () => {
     'Maison avec au 1er étage deux chambres',
     'Au rez-de-chaussée : séjour. Au 1er étage : bureau',
     'Lower ground floor flat',
+    'On the first floor are three bedrooms',
+    'End of terrace with a first floor bathroom',
   ])('is left out of %j', (text) => {
     expect(parseListingText(text)).not.toHaveProperty('floor');
   });

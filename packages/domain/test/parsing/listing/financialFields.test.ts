@@ -59,6 +59,7 @@ describe('price', () => {
     ['Loyer hors charges : 700 €. Loyer charges comprises : 750 €', 750],
     ['Loyer de référence majoré : 810 €. Loyer : 790 €', 790],
     ['Location studio Dijon 450 €', 450],
+    ['Loyer hors charges : 700 €\nLoyer charges comprises : 750 €', 750],
     ['T2 à louer\n750 €\nLoyer 700 € + charges 50 €', 750],
     ['£300 pw (£1,295 pcm)', 1295],
     ['Deposit: £1,500\n£1,300 pcm', 1300],
@@ -76,6 +77,7 @@ describe('price', () => {
     'Dépenses d’énergie entre 900 € et 1 300 € par an',
     'Viager, bouquet 60 000 €, rente 700 €/mois',
     'Tu me dois 150 €',
+    'À louer dès le 01/04/2026Honoraires : 900 €',
     'Prix hors honoraires : 200 000 €',
     'Prix : 900 000 000 €',
   ])('is left out of %j', (text) => {
@@ -89,6 +91,7 @@ describe('listingType', () => {
     ['Achat appartement 2 pièces', 'sale'],
     ['Location meublée 2 pièces', 'rent'],
     ['Flat to let', 'rent'],
+    ['Ouest Investissement. Loyer 600 €, dépôt de garantie 550 €', 'rent'],
     ['T2 650 € CC', 'rent'],
     ['Studio facile à louer, 85 000 €', 'sale'],
     ['For sale\nTo rent\n2 bed flat\n£950 pcm', 'rent'],
@@ -138,6 +141,8 @@ describe('monthlyCharges', () => {
 
   test.each([
     ['Loyer 750 € CC dont 50 € de charges', 50],
+    ['Loyer 750 € dont 50 € par mois de provision', 50],
+    ['Loyer : 750 €Charges : 50 € / moisHonoraires : 400 €', 50],
     ['Loyer 700 €/mois, provision sur charges 50 €', 50],
     ['Loyer 700 €. Honoraires charge locataire : 400 €. Charges : 50 €', 50],
     ['Loyer 700 €. Provision sur charges avec régularisation annuelle : 50 €', 50],
