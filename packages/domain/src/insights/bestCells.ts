@@ -1,0 +1,28 @@
+import { uniq, uniqBy } from 'es-toolkit';
+
+import type { Visit } from '../entities/visit';
+import type { RankedVisit } from '../scoring/ranking';
+
+export type BestValue = 'highest' | 'lowest';
+
+/** Returns the index of every tied best value, and none when the known values are all equal. */
+export function findBestIndexes(values: readonly (number | null)[], best: BestValue): number[] {
+  const knownValues = uniq(values.filter((value) => value !== null));
+  if (knownValues.length < 2) return [];
+
+  const bestValue = best === 'highest' ? Math.max(...knownValues) : Math.min(...knownValues);
+  return values.flatMap((value, index) => (value === bestValue ? [index] : []));
+}
+
+/** Compares the displayed scores of the visits that have a rank. */
+export function findBestScoreIndexes(rankedVisits: readonly RankedVisit[]): number[] {
+  return findBestIndexes(
+    rankedVisits.map(({ rank, visitScore }) => (rank === null ? null : visitScore.score)),
+    'highest',
+  );
+}
+
+/** When true, no amount of money of these visits may be marked best. */
+export function hasMixedListingTypes(visits: readonly Visit[]): boolean {
+  return uniqBy(visits, ({ listingType }) => listingType).length > 1;
+}
