@@ -9,7 +9,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   largeTitle: 1.3,
   title: 1.5,
 };
-const DEFAULT_MAX_FONT_SCALE = 2;
+export const DEFAULT_MAX_FONT_SCALE = 2;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,25 +1,34 @@
-import { invariant } from 'es-toolkit';
-import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { invariant, noop } from 'es-toolkit';
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+} from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { createThemedStyles, RADIUS, SCREEN_MARGIN, SHADOWS, SPACING } from '../theme';
-import { Text } from './Text';
+import { Toast } from './Toast';
 
 const MIN_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 70;
-/** Clears the tab bar and a screen's bottom bar. */
-const BOTTOM_OFFSET = 88;
 
 type ShowToast = (message: string) => void;
 
-const ToastContext = createContext<ShowToast | null>(null);
+interface OutletState {
+  message: string | undefined;
+  setOutletCount: Dispatch<SetStateAction<number>>;
+}
+
+const ShowToastContext = createContext<ShowToast | null>(null);
+const OutletContext = createContext<OutletState>({ message: undefined, setOutletCount: noop });
 
 export function useToast(): ShowToast {
-  const showToast = use(ToastContext);
+  const showToast = use(ShowToastContext);
   invariant(showToast, 'useToast requires a ToastProvider');
   return showToast;
 }
@@ -27,6 +36,7 @@ export function useToast(): ShowToast {
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   // An object, so that showing the same message again restarts the timeout.
   const [toast, setToast] = useState<{ message: string } | null>(null);
+  const [outletCount, setOutletCount] = useState(0);
 
   const showToast = useCallback((message: string): void => {
     setToast({ message });
@@ -41,15 +51,27 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   }, [toast]);
 
   return (
-    <ToastContext value={showToast}>
-      {children}
-      {toast && (
+    <ShowToastContext value={showToast}>
+      <OutletContext value={{ message: toast?.message, setOutletCount }}>{children}</OutletContext>
+      {toast && outletCount === 0 && (
         <WindowOverlay>
           <Toast message={toast.message} />
         </WindowOverlay>
       )}
-    </ToastContext>
+    </ShowToastContext>
   );
+}
+
+/** Shows the toast in place of the provider. A `Modal` needs one: on Android it is its own window. */
+export function ToastOutlet(): ReactNode {
+  const { message, setOutletCount } = use(OutletContext);
+
+  useEffect(() => {
+    setOutletCount((count) => count + 1);
+    return () => setOutletCount((count) => count - 1);
+  }, [setOutletCount]);
+
+  return message === undefined ? null : <Toast message={message} />;
 }
 
 /** iOS presents modal screens above the root view; Android draws them inside it. */
@@ -61,41 +83,3 @@ function WindowOverlay({ children }: { children: ReactNode }): ReactNode {
     </FullWindowOverlay>
   );
 }
-
-function Toast({ message }: { message: string }): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  return (
-    <View
-      style={[
-        StyleSheet.absoluteFill,
-        styles.container,
-        { paddingBottom: insets.bottom + BOTTOM_OFFSET },
-      ]}
-    >
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <Animated.View accessible role="alert" entering={FadeInDown} style={styles.toast}>
-          <Text variant="label" color="onInverseSurface">
-            {message}
-          </Text>
-        </Animated.View>
-      </KeyboardStickyView>
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles((colors) => ({
-  container: {
-    justifyContent: 'flex-end',
-    paddingHorizontal: SCREEN_MARGIN,
-    pointerEvents: 'none',
-  },
-  toast: {
-    alignSelf: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.button,
-    backgroundColor: colors.inverseSurface,
-    boxShadow: SHADOWS.high,
-  },
-}));

@@ -20,7 +20,7 @@ const LIGHT_COLORS = {
   warning: '#7A4F00',
   warningContainer: '#FCF0D6',
   segmentTrack: '#E5E4DD',
-  segmentSelected: '#FFFFFF',
+  surfaceRaised: '#FFFFFF',
   inverseSurface: '#16211D',
   onInverseSurface: '#EEF2EF',
   /** Opaque enough to keep `onOverlay` text at a contrast of 4.5 over a white photo. */
@@ -54,7 +54,7 @@ const DARK_COLORS: Colors = {
   warning: '#F3CB7E',
   warningContainer: '#3A2E14',
   segmentTrack: '#222A26',
-  segmentSelected: '#3C4742',
+  surfaceRaised: '#3C4742',
   inverseSurface: '#EEF2EF',
   onInverseSurface: '#16211D',
   overlay: LIGHT_COLORS.overlay,
