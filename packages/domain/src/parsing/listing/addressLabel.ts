@@ -25,7 +25,7 @@ const ENGLISH_STREET = joinPatterns(
   /(?:,? [A-Z]{1,2}\d[A-Z\d]?\b)?/,
 );
 /** "Paris 11e" */
-const CITY_DISTRICT = /\b(?:Paris|Lyon|Marseille) \d{1,2}(?:er|ème|eme|e)\b/i;
+const CITY_DISTRICT = /\b(?:Paris|Lyon|Marseille) \d{1,2}(?:(?:er|ème|eme|e)\b|(?=$|\n| -))/i;
 /** "Nantes (44000)", "44000 Nantes" */
 const CITY_WITH_POSTCODE = matchAny(
   joinPatterns(PROPER_NAME, / \(\d{2}(?:\d{3})?\)| \d{5}(?=$|\n)/),

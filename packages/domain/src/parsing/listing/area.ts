@@ -4,9 +4,11 @@ import { parseNumber } from '../parseNumber';
 import { type AreaRole, findAreaRole } from './areaRole';
 import { findMentions } from './mentions';
 import { captureGroup, joinPatterns, matchAny, NUMBER, NUMBER_START } from './patterns';
+import { findDwellingType } from './vocabulary';
 
 interface Area {
   valueM2: number;
+  label: string;
   role: AreaRole;
   isConverted: boolean;
 }
@@ -26,6 +28,8 @@ const AREA = joinPatterns(
 );
 /** "45m250", from "45m²50". */
 const DECIMALS_AFTER_UNIT = /(\d) ?m2(\d\d)(?![ .']?\d)/g;
+/** In a house's listing, "un studio de 25 m2" is a part of the house. */
+const UNIT_OF_HOUSE = /\bun (?:\w{1,10} )?(?:appartement|studio|[tf]\d)\b/;
 
 function findAreas(text: string): Area[] {
   return findMentions(text.replace(DECIMALS_AFTER_UNIT, '$1,$2 m2'), AREA).flatMap((mention) => {
@@ -35,7 +39,7 @@ function findAreas(text: string): Area[] {
     const value = parseNumber(digits, isConverted ? 'amount' : 'area');
     if (value === null) return [];
     const valueM2 = isConverted ? round(value * M2_PER_SQUARE_FOOT, 1) : value;
-    return { valueM2, isConverted, role: findAreaRole(mention, valueM2) };
+    return { valueM2, isConverted, label: mention.label, role: findAreaRole(mention, valueM2) };
   });
 }
 
@@ -49,7 +53,11 @@ function selectLivingArea(areas: Area[]): Area | undefined {
 
 /** Returns the living area. In "710 sq ft / 66 sq m" the metric figure wins over a conversion. */
 export function findAreaM2(text: string): number | undefined {
-  const areas = findAreas(text).filter(({ valueM2 }) => valueM2 >= MIN_LIVING_AREA_M2);
+  const isHouse = findDwellingType(text) === 'house';
+  const areas = findAreas(text).filter(
+    ({ valueM2, label }) =>
+      valueM2 >= MIN_LIVING_AREA_M2 && !(isHouse && UNIT_OF_HOUSE.test(label)),
+  );
   const area = selectLivingArea(areas);
   if (!area?.isConverted) return area?.valueM2;
 

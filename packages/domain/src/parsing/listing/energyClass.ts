@@ -1,6 +1,6 @@
 import { ENERGY_CLASSES, type EnergyClass } from '../../entities/visit';
 import { findMentions, type Mention } from './mentions';
-import { joinPatterns, matchAny, matchWords } from './patterns';
+import { captureGroup, joinPatterns, matchAny, matchWords } from './patterns';
 
 const ENERGY_LABEL = matchWords(
   'dpe|epc|peb|cecb',
@@ -18,7 +18,8 @@ const FILLER = matchAny(
 const ENERGY_CLASS = joinPatterns(
   ENERGY_LABEL,
   `(?:${FILLER.source}){1,9}`,
-  /(?<letter>[a-g])(?![a-z']|-[a-z]{4})/,
+  captureGroup('letter', /[a-g]/),
+  /(?![a-z']|-[a-z]{4})/,
 );
 
 /** After "a", anything else is a sentence: "dpe a venir", "le dpe a ete realise". */

@@ -38,7 +38,10 @@ export const NUMBER = joinPatterns(
 /** What stands between a field's name and its value: " : ", a space or a line break. */
 export const FIELD_SEPARATOR = / ?[:=]?\s?/;
 
-/** Returns `part` as the capture group `name`. */
+/**
+ * Returns `part` as the capture group `name`. A literal cannot hold the group: React Native's Babel
+ * preset may remove group names from a literal's `source`.
+ */
 export function captureGroup(name: string, part: PatternPart): RegExp {
   return new RegExp(`(?<${name}>${getSource(part)})`);
 }

@@ -74,6 +74,7 @@ export function findRent(amounts: Amount[]): Amount | undefined {
     headlineRent ??
     monthlyRents[0] ??
     explicitRents[0] ??
-    candidates[0]
+    // Without a label, a later amount is a share of another: "honoraires 900 € dont 200 €".
+    candidates.find((amount) => amount.role === 'price' || amount === amounts[0])
   );
 }

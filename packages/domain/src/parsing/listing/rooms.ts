@@ -1,6 +1,6 @@
 import type { Count } from './counts';
 import { findMentions } from './mentions';
-import { joinPatterns, matchAny } from './patterns';
+import { captureGroup, joinPatterns, matchAny } from './patterns';
 import { ANNEX, findDwellingType, LEVEL, POSSIBILITY } from './vocabulary';
 
 const ROOM_NOUN = /^(?:p|rooms)/;
@@ -11,8 +11,11 @@ const ROOM_QUALIFIER =
 const PARTIAL_LABEL = joinPatterns(matchAny(LEVEL, ANNEX), /(?: ?:| de| avec| comprenant) $/);
 
 /** "t3", "f2bis", "type 4", but neither "t2/t3" nor "t3-4". */
-const TYPE_CODE =
-  /\b(?<!\d[/-])(?:[tf]|type [tf]? ?)(?<digit>[1-9])(?:bis)?\b(?![/-][tf]?\d\b|[.,]\d\b)/;
+const TYPE_CODE = joinPatterns(
+  /\b(?<!\d[/-])(?:[tf]|type [tf]? ?)/,
+  captureGroup('digits', /1[0-2]|[1-9]/),
+  /(?:bis)?\b(?![/-][tf]?\d\b|[.,]\d\b)/,
+);
 /** "tram t3", "ref. f2", "du t2 au t4". */
 const OTHER_CODE_LABEL =
   /\b(?:tram(?:way)?s?|lignes?|bus|ref|batiment|terminal|du|au)\W{1,3}$|^(?: et|,) $/;
@@ -29,7 +32,7 @@ function findTypeCode(text: string): number | undefined {
   );
   if (typeCode === undefined) return undefined;
   const isAnnex = findDwellingType(text) === 'house' && /appartement|studio/.test(typeCode.label);
-  return isAnnex ? undefined : Number(typeCode.groups.digit);
+  return isAnnex ? undefined : Number(typeCode.groups.digits);
 }
 
 export function findRooms(text: string, counts: Count[]): number | undefined {

@@ -44,6 +44,7 @@ describe('addressLabel', () => {
     ['T3, 12 rue de la Paix, Nantes (44000)', '12 rue de la Paix'],
     ['Vente Maison La Roche-sur-Yon (85000)', 'La Roche-sur-Yon (85000)'],
     ['Studio Paris 11e', 'Paris 11e'],
+    ['Studio Lyon 06', 'Lyon 06'],
     ['Studio à louer - Dijon - 480 €', 'Dijon'],
     ['2 bed flat\nMill Road, Cambridge, CB1', 'Mill Road, Cambridge, CB1'],
   ])('reads the most precise address: %j', (text, expected) => {

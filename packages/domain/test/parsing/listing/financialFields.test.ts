@@ -77,6 +77,7 @@ describe('price', () => {
     'Dépenses d’énergie entre 900 € et 1 300 € par an',
     'Viager, bouquet 60 000 €, rente 700 €/mois',
     'Tu me dois 150 €',
+    'À louer. Honoraires : 900 €, dont 200 € pour la visite',
     'À louer dès le 01/04/2026Honoraires : 900 €',
     'Prix hors honoraires : 200 000 €',
     'Prix : 900 000 000 €',
