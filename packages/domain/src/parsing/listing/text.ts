@@ -21,6 +21,8 @@ const OTHER_LISTINGS_HEADING = new RegExp(
 const MENU_ENTRIES = /\bhouse prices\b|^(?:for sale\nto rent|a vendre\na louer)$/gm;
 /** Two blocks of a page that were copied without their line break: "50 € / moisHonoraires". */
 const MISSING_LINE_BREAK = /([a-zà-ÿ]{2}|[A-Z]{2}|[€²).!]|\/\d{4})(?=[A-ZÉ][a-zà-ÿ]{2})/g;
+/** Bounded, because `normalize` takes quadratic time on a long run of combining marks. */
+const NON_ASCII_RUN = /[\u0080-\uffff]{1,64}/g;
 
 export function findListingUrl(text: string): string | undefined {
   const [url = ''] = text.match(URL_PATTERN) ?? [];
@@ -48,7 +50,7 @@ export function normalizeText(text: string): string {
     // A no-break thousands separator stays distinct from the space in "Lyon 3 245 000 €".
     .replace(/(\d)[\u00a0\u2009\u202f](?=\d{3}(?!\d))/g, "$1'")
     .replace(MISSING_LINE_BREAK, '$1\n')
-    .normalize('NFKD')
+    .replace(NON_ASCII_RUN, (characters) => characters.normalize('NFKD'))
     .replace(/[\u0300-\u036f]|[\u00ad\u200b*]/g, '')
     .replace(/[’‘`]/g, "'")
     .replace(/[‐–—−]/g, '-')
