@@ -8,7 +8,7 @@ import {
   type VisitScore,
   type WeightsByCriterionId,
 } from '@property-visit-notes/domain';
-import { makeObservable } from 'mobx';
+import { compareShallow, computed, makeObservable } from 'mobx';
 
 import { cachedComputed } from './observables';
 import type { PriorityStore } from './PriorityStore';
@@ -42,7 +42,8 @@ export class MemberProfile implements ScoreProfile {
     private readonly records: ScoredRecords,
   ) {
     makeObservable<this, 'scoreRatings'>(this, {
-      weights: cachedComputed,
+      // Compared by value, so that another member's priority change does not rescore this profile.
+      weights: computed({ keepAlive: true, equals: compareShallow }),
       ratingsByVisitId: cachedComputed,
       scoresByVisitId: cachedComputed,
       rankedVisits: cachedComputed,

@@ -116,6 +116,15 @@ describe('scores', () => {
     expect([previousLeaderId, getLeaderId()]).toEqual([visitId, centralVisitId]);
   });
 
+  test('a priority change does not rescore the other members', async () => {
+    const { search, brightnessId } = await openLocalSearch();
+    const { scoresByVisitId } = search.getMemberProfile('relative');
+
+    search.priorities.setPriority(brightnessId, { weight: 5 });
+
+    expect(search.getMemberProfile('relative').scoresByVisitId).toBe(scoresByVisitId);
+  });
+
   test('clearing the only rating removes the score', async () => {
     const { search, visitId, brightnessId } = await openLocalSearch();
     search.ratings.setRatings(visitId, { [brightnessId]: 5 });
