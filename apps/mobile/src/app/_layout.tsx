@@ -1,0 +1,64 @@
+import { type ErrorBoundaryProps, Stack, ThemeProvider } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+
+import { useStores } from '../hooks/useStores';
+import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
+import { UiProviders } from '../shell/UiProviders';
+import { useNavigationTheme, useStackScreenOptions } from '../theme';
+
+// A deep link opens above the tabs, so there is always a screen to go back to.
+export const unstable_settings = { anchor: '(tabs)' };
+
+const SEARCH = 'searches/[searchId]';
+const VISIT = `${SEARCH}/visits/[visitId]`;
+
+function RootStack(): ReactNode {
+  const navigationTheme = useNavigationTheme();
+  const screenOptions = useStackScreenOptions();
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <Stack screenOptions={screenOptions}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        <Stack.Screen name="articles/[articleId]" />
+
+        <Stack.Screen name="sign-in" options={{ headerShown: false }} />
+        <Stack.Screen name="join/index" />
+        <Stack.Screen name="join/[code]" />
+        <Stack.Screen name="sync-status" />
+
+        <Stack.Screen name="searches/new" options={{ presentation: 'modal' }} />
+        <Stack.Screen name={`${SEARCH}/edit`} options={{ presentation: 'modal' }} />
+        <Stack.Screen name={`${SEARCH}/members`} />
+
+        <Stack.Screen name={`${SEARCH}/visits/new`} options={{ presentation: 'modal' }} />
+        <Stack.Screen name={`${VISIT}/index`} options={{ headerShown: false }} />
+        <Stack.Screen name={`${VISIT}/edit`} options={{ presentation: 'modal' }} />
+        <Stack.Screen name={`${VISIT}/rate`} options={{ presentation: 'modal' }} />
+        <Stack.Screen name={`${VISIT}/checklist`} />
+        <Stack.Screen
+          name={`${VISIT}/photos`}
+          options={{ presentation: 'fullScreenModal', animation: 'fade', headerShown: false }}
+        />
+      </Stack>
+    </ThemeProvider>
+  );
+}
+
+export default observer(function RootLayout(): ReactNode {
+  const { device } = useStores();
+  return (
+    <UiProviders locale={device.locale} appearance={device.appearance}>
+      <RootStack />
+    </UiProviders>
+  );
+});
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  const { device } = useStores();
+  return (
+    <UiProviders locale={device.locale} appearance={device.appearance}>
+      <RecoveryScreen cause="render" onRetry={() => void retry()} />
+    </UiProviders>
+  );
+}

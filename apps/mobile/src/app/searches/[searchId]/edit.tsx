@@ -1,0 +1,3 @@
+export default function TemporaryRoute(): null {
+  return null;
+}
