@@ -1,0 +1,10 @@
+import type { ConfigContext } from 'expo/config';
+
+/** Returns app.json unchanged, after checking the environment of a release bundle. */
+export default function getAppConfig({ config }: ConfigContext): ConfigContext['config'] {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be an HTTPS URL in a release, received ${apiUrl}`);
+  }
+  return config;
+}
