@@ -14,8 +14,10 @@ export type VisitTotalCost =
   /** `amount` is the monthly rent with charges. */
   | { listingType: 'rent'; amount: number };
 
-function computeRentWithCharges(visit: VisitAmounts): number {
-  return visit.areChargesIncluded ? visit.price : visit.price + (visit.monthlyCharges ?? 0);
+/** Returns the amount that a budget applies to: a sale's price, or a rent with charges counted once. */
+export function computeBudgetedPrice(visit: Omit<VisitAmounts, 'renovationCost'>): number {
+  const hasExtraCharges = visit.listingType === 'rent' && !visit.areChargesIncluded;
+  return hasExtraCharges ? visit.price + (visit.monthlyCharges ?? 0) : visit.price;
 }
 
 /**
@@ -27,7 +29,7 @@ export function computeVisitTotalCost(
   search: Pick<SearchFields, 'goal' | 'currency'>,
 ): VisitTotalCost | null {
   if (visit.listingType === 'rent') {
-    return { listingType: 'rent', amount: computeRentWithCharges(visit) };
+    return { listingType: 'rent', amount: computeBudgetedPrice(visit) };
   }
   if (search.goal === 'sell' || search.currency !== 'EUR') return null;
 
@@ -52,8 +54,7 @@ export function computeOverBudgetAmount(
   if (budget === null || goal === 'sell') return null;
   if (visit.listingType !== getDefaultListingType(goal)) return null;
 
-  const cost = visit.listingType === 'rent' ? computeRentWithCharges(visit) : visit.price;
   // Rounding to cents keeps floating-point error from exceeding a budget that is met exactly.
-  const excessCents = Math.round((cost - budget) * 100);
+  const excessCents = Math.round((computeBudgetedPrice(visit) - budget) * 100);
   return excessCents > 0 ? excessCents / 100 : null;
 }
