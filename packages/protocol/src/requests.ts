@@ -22,6 +22,7 @@ export const MAX_JSON_BODY_BYTES = 1024 * 1024;
 /** Bounds the keys of one visit's checklist, which the server does not know by name. */
 export const MAX_CHECKLIST_ITEMS = 100;
 export const MAX_PENDING_INVITATIONS = 20;
+export const MAX_TEXT_CONFLICTS_PER_VISIT = 100;
 
 export const signInCodeRequestSchema = z.object({ email: emailSchema, locale: localeSchema });
 export const sessionRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });

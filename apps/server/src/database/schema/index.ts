@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './articles';
+export * from './criteria';
+export * from './photos';
+export * from './searches';
+export * from './visits';
