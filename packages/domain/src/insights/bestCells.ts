@@ -1,17 +1,26 @@
-import { uniq, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import type { Visit } from '../entities/visit';
 import type { RankedVisit } from '../scoring/ranking';
 
 export type BestValue = 'highest' | 'lowest';
 
-/** Returns the index of every tied best value, and none when the known values are all equal. */
-export function findBestIndexes(values: readonly (number | null)[], best: BestValue): number[] {
-  const knownValues = uniq(values.filter((value) => value !== null));
-  if (knownValues.length < 2) return [];
+/**
+ * Returns the index of every tied best value, and none when the known values are all equal. Values
+ * that `formatValue` displays alike are equal.
+ */
+export function findBestIndexes(
+  values: readonly (number | null)[],
+  best: BestValue,
+  formatValue: (value: number) => string = String,
+): number[] {
+  const knownValues = values.filter((value) => value !== null);
+  if (uniqBy(knownValues, (value) => formatValue(value)).length < 2) return [];
 
   const bestValue = best === 'highest' ? Math.max(...knownValues) : Math.min(...knownValues);
-  return values.flatMap((value, index) => (value === bestValue ? [index] : []));
+  return values.flatMap((value, index) =>
+    value !== null && formatValue(value) === formatValue(bestValue) ? [index] : [],
+  );
 }
 
 /** Compares the displayed scores of the visits that have a rank. */

@@ -1,5 +1,5 @@
 import type { ListingType } from '../entities/visit';
-import { computeBudgetedPrice } from './budgetedPrice';
+import { computeBudgetedPrice } from '../finance/visitCosts';
 import type { RankedVisit } from '../scoring/ranking';
 import { type LeadingVisit, listLeadingVisits } from './leadingVisits';
 import { isScoreHigher } from './scoreTolerance';

@@ -1,7 +1,7 @@
 import { medianBy } from 'es-toolkit';
 
 import type { ListingType, Visit } from '../entities/visit';
-import { computeBudgetedPrice } from './budgetedPrice';
+import { computeBudgetedPrice } from '../finance/visitCosts';
 
 const MIN_HOME_COUNT = 2;
 

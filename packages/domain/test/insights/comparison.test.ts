@@ -76,6 +76,12 @@ describe('findBestIndexes', () => {
   ] as const)('marks $expected as the $best of $values', ({ values, best, expected }) => {
     expect(findBestIndexes(values, best)).toEqual(expected);
   });
+
+  test('ties the values that are displayed alike', () => {
+    expect(findBestIndexes([5344.2, 5343.8, 6000], 'lowest', (value) => value.toFixed())).toEqual([
+      0, 1,
+    ]);
+  });
 });
 
 describe('findBestScoreIndexes', () => {

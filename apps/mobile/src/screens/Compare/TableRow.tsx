@@ -1,0 +1,169 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Visit } from '@property-visit-notes/domain';
+import { compact } from 'es-toolkit';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, Row, Text } from '../../components';
+import { type ColorName, createThemedStyles, RADIUS, SPACING } from '../../theme';
+import { PinnedView, useTableLayout } from './TableScrollView';
+
+export const CELL_MARGIN = 2;
+
+export interface TableCell {
+  visit: Visit;
+  text?: string;
+  /** Drawn after `text`. */
+  graphic?: ReactNode;
+  /** Replaces `text` and `graphic` for screen readers. */
+  accessibilityText?: string;
+  caption?: string;
+  captionColor?: ColorName;
+}
+
+interface TableRowProps {
+  label: string;
+  caption?: string;
+  isEmphasized?: boolean;
+  cells: readonly TableCell[];
+  bestIndexes?: readonly number[];
+}
+
+export function TableRow({
+  label,
+  caption,
+  isEmphasized = false,
+  cells,
+  bestIndexes = [],
+}: TableRowProps): ReactNode {
+  const styles = useStyles();
+  const { isStacked, labelWidth } = useTableLayout();
+
+  return (
+    <View style={!isStacked && styles.row}>
+      <PinnedView style={[styles.label, isStacked && styles.stackedLabel, { width: labelWidth }]}>
+        <Text
+          variant="caption"
+          weight={isEmphasized || isStacked ? 'semibold' : 'medium'}
+          style={styles.text}
+        >
+          {label}
+        </Text>
+        {caption ? (
+          <Text variant="small" color="textSecondary" style={styles.text}>
+            {caption}
+          </Text>
+        ) : null}
+      </PinnedView>
+      <View style={styles.row}>
+        {cells.map((cell, index) => (
+          <Cell
+            key={cell.visit.id}
+            rowLabel={label}
+            isBest={bestIndexes.includes(index)}
+            {...cell}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface CellProps extends TableCell {
+  rowLabel: string;
+  isBest: boolean;
+}
+
+function Cell({
+  rowLabel,
+  isBest,
+  visit,
+  text,
+  graphic,
+  accessibilityText = text,
+  caption,
+  captionColor = 'textSecondary',
+}: CellProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useLingui();
+  const { columnWidth, hasWideColumns } = useTableLayout();
+  const bestLabel = isBest && t({ message: 'best', context: 'table cell' });
+  const plainVariant = hasWideColumns ? 'caption' : 'small';
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={compact([
+        rowLabel,
+        visit.addressLabel,
+        accessibilityText,
+        caption,
+        bestLabel,
+      ]).join(', ')}
+      style={[styles.cell, isBest && styles.bestCell, { width: columnWidth - 2 * CELL_MARGIN }]}
+    >
+      <Row aria-hidden gap="xs" style={styles.value}>
+        {text ? (
+          <Text
+            variant={graphic ? 'body' : plainVariant}
+            weight={isBest ? 'semibold' : 'regular'}
+            color={isBest ? 'primary' : 'text'}
+            align="center"
+            style={styles.text}
+          >
+            {text}
+          </Text>
+        ) : null}
+        {graphic}
+      </Row>
+      {caption ? (
+        <Text variant="small" color={captionColor} align="center">
+          {caption}
+        </Text>
+      ) : null}
+      {isBest && (
+        <View style={styles.markPosition}>
+          <BestMark />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Marks a best cell by shape as well as by colour. */
+export function BestMark(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.mark}>
+      <Icon icon={Check} size={10} color="onPrimary" />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  label: { justifyContent: 'center', paddingHorizontal: SPACING.xs, paddingVertical: CELL_MARGIN },
+  stackedLabel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingTop: SPACING.sm,
+  },
+  text: { flexShrink: 1 },
+  cell: {
+    minHeight: 40,
+    justifyContent: 'center',
+    gap: 2,
+    margin: CELL_MARGIN,
+    paddingVertical: 6,
+    borderRadius: RADIUS.input,
+  },
+  bestCell: { backgroundColor: colors.primaryContainer },
+  value: { justifyContent: 'center' },
+  markPosition: { position: 'absolute', top: -CELL_MARGIN, right: -CELL_MARGIN },
+  mark: { padding: 2, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+}));
