@@ -39,8 +39,11 @@ export class FakeBackend {
   createSearch({ sequence, ...fields }: SearchCreation, author: ChangeAuthor): Search {
     const { id } = fields;
     const { userId } = author;
-    if (this.searchesById.has(id) || this.deletedSearchIds.has(id)) {
-      return this.requireMembership(id, userId).record;
+    assertOrRefuse(!this.deletedSearchIds.has(id), 'membership_required');
+    const storedSearch = this.searchesById.get(id);
+    if (storedSearch) {
+      assertOrRefuse(storedSearch.isActiveMember(userId), 'permission_denied');
+      return storedSearch.record;
     }
     assertOrRefuse(this.listOwnedSearches(userId).length < MAX_OWNED_SEARCHES, 'limit_exceeded');
 

@@ -6,6 +6,7 @@ import {
   invitationCodeSchema,
   MAX_MEMBERS_PER_SEARCH,
 } from '@property-visit-notes/domain';
+import { MAX_PENDING_INVITATIONS } from '@property-visit-notes/protocol';
 import { sampleSize } from 'es-toolkit';
 
 import { createFakeId } from './createFakeId';
@@ -39,6 +40,8 @@ export function storeInvitation(search: StoredSearch, code: string, ageInDays = 
 
 export function createInvitation(access: SearchAccess): Invitation {
   assertOwner(access);
+  const pendingInvitations = listInvitations(access).filter(({ state }) => state === 'pending');
+  assertOrRefuse(pendingInvitations.length < MAX_PENDING_INVITATIONS, 'limit_exceeded');
   const code = sampleSize([...INVITATION_CODE_ALPHABET], INVITATION_CODE_LENGTH).join('');
   return storeInvitation(access.search, code);
 }

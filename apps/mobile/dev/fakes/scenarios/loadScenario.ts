@@ -52,7 +52,7 @@ export function isScenarioName(name: string): name is ScenarioName {
 function createSampleContext({ backend, locale }: ScenarioOptions): SampleContext {
   return {
     selectText: (english, french) => (locale === 'fr' ? french : english),
-    getDateTime(dayOffset, hour) {
+    getDateTime(dayOffset, hour): string {
       const date = new Date(backend.clock.getTime());
       date.setDate(date.getDate() + dayOffset);
       date.setHours(hour, 0, 0, 0);

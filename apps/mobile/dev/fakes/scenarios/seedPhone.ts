@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import type { LocalPhoto } from '../../../src/database/localRecords';
 import type { Database } from '../../../src/database/openDatabase';
+import { setSince } from '../../../src/database/pullCursors';
 import { storeSearchChanges } from '../../../src/database/storeSearchChanges';
 import type { PhotoFiles } from '../../../src/services/PhotoFiles';
 import type { StoredSearch } from '../backend/StoredSearch';
@@ -43,5 +44,6 @@ export function storeSampleRecords(
   }));
   database.transaction(() => {
     storeSearchChanges(database, { ...records, searchId, photos });
+    if (backendSearch) setSince(database, searchId, backendSearch.syncTimestamp);
   });
 }

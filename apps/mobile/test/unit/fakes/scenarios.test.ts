@@ -63,6 +63,16 @@ describe.each(['local', 'family', 'long-text', 'limits'] as const)('the %s scena
 });
 
 describe('the family scenario', () => {
+  test('has nothing to pull at the first sync', async () => {
+    const { notebook, sync } = await openScenario('family');
+    const { visits } = notebook.getSearch('lyon')!;
+    const visit = visits.requireVisit('austerlitz');
+
+    expect(await sync.syncNow()).toBe('synced');
+
+    expect(visits.requireVisit('austerlitz')).toBe(visit);
+  });
+
   test('gives the phone and the backend the same visits', async () => {
     const { notebook, syncClient } = await openScenario('family');
 
