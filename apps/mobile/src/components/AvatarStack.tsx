@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 const MAX_VISIBLE_AVATARS = 3;
 const AVATAR_SIZE = 28;
-const OVERLAP = 9;
+const OVERLAP = 8;
 
 interface AvatarStackProps {
   avatars: readonly Omit<AvatarProps, 'size'>[];

@@ -46,7 +46,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: FIELD_PADDING,
+    paddingLeft: FIELD_PADDING,
+    paddingRight: 10,
   },
   value: { flex: 1 },
 });

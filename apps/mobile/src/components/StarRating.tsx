@@ -64,7 +64,7 @@ export function StarRating({ label, value, onChange }: StarRatingProps): ReactNo
                 <Icon icon={StarOff} size={18} color={value === 0 ? 'onPrimary' : 'text'} />
               </View>
             ) : (
-              <StarIcon size={34} isFilled={stars <= (value ?? 0)} />
+              <StarIcon size={36} isFilled={stars <= (value ?? 0)} />
             )}
           </Touchable>
         ))}
@@ -80,7 +80,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     justifyContent: 'space-between',
     marginHorizontal: -5,
-    marginTop: SPACING.xs,
+    marginTop: 2,
+    marginBottom: -SPACING.xs,
   },
   zeroTarget: {
     flexGrow: 0.2,

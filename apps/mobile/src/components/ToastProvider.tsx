@@ -47,7 +47,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     if (!toast) return;
     const durationMs = Math.max(MIN_DURATION_MS, toast.message.length * DURATION_PER_CHARACTER_MS);
     const timeoutId = setTimeout(() => setToast(null), durationMs);
-    return () => clearTimeout(timeoutId);
+    return (): void => clearTimeout(timeoutId);
   }, [toast]);
 
   return (
@@ -68,7 +68,7 @@ export function ToastOutlet(): ReactNode {
 
   useEffect(() => {
     setOutletCount((count) => count + 1);
-    return () => setOutletCount((count) => count - 1);
+    return (): void => setOutletCount((count) => count - 1);
   }, [setOutletCount]);
 
   return message === undefined ? null : <Toast message={message} />;

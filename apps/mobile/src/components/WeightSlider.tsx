@@ -47,7 +47,8 @@ export function WeightSlider({ label, value, onChange }: WeightSliderProps): Rea
           value={value}
           onValueChange={changeValue}
           minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.border}
+          // Android tints a track that is already translucent.
+          maximumTrackTintColor={Platform.OS === 'android' ? colors.outline : colors.border}
           style={styles.slider}
           {...thumbProps}
         />

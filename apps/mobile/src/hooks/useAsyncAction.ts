@@ -18,7 +18,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   const [isPending, setIsPending] = useState(false);
   const controllerRef = useRef<AbortController>(null);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  useEffect(() => (): void => controllerRef.current?.abort(), []);
 
   async function runAction(actionArguments: Arguments): Promise<void> {
     if (controllerRef.current) return;

@@ -14,7 +14,7 @@ export function useNow(): number {
 
   useEffect(() => {
     const intervalId = setInterval(refresh, REFRESH_INTERVAL_MS);
-    return () => clearInterval(intervalId);
+    return (): void => clearInterval(intervalId);
   }, []);
 
   return clock.getTime();

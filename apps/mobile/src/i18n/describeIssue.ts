@@ -38,6 +38,9 @@ function selectMessage(
   if (issue.code === 'custom' && issue.params?.reason === 'dateTooLate') {
     return msg`Choose a date no more than one year from now`;
   }
+  if (issue.code === 'custom' && issue.params?.reason === 'duplicateCriterion') {
+    return msg`This search already has a criterion with this name`;
+  }
   if (issue.code === 'too_big' && issue.origin === 'string' && !issue.exact) {
     const limit = formatNumber(Number(issue.maximum));
     const length = formatNumber(input.text.length);

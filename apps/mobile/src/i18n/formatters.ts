@@ -23,7 +23,7 @@ export interface Formatters extends NumberFormatters, DateFormatters {
   formatList: (items: readonly string[]) => string;
 }
 
-export function createFormatters(locale: Locale): Formatters {
+function createFormatters(locale: Locale): Formatters {
   const i18n = getI18n(locale);
   const numberFormatters = createNumberFormatters(locale);
   const { formatMoney, formatMoneyWithCents } = numberFormatters;
@@ -32,17 +32,17 @@ export function createFormatters(locale: Locale): Formatters {
     ...numberFormatters,
     ...createDateFormatters(locale),
 
-    formatPrice: ({ price, listingType }, currency) => {
+    formatPrice: ({ price, listingType }, currency): string => {
       const amount = formatMoney(price, currency);
       return listingType === 'rent' ? i18n._(msg`${amount}/month`) : amount;
     },
 
-    formatPricePerM2: (pricePerM2, currency) => {
+    formatPricePerM2: (pricePerM2, currency): string => {
       const formatAmount = pricePerM2 < MIN_WHOLE_PRICE_PER_M2 ? formatMoneyWithCents : formatMoney;
       return `${formatAmount(pricePerM2, currency)}/m²`;
     },
 
-    formatFloor: (floor) => {
+    formatFloor: (floor): string => {
       if (floor < 0) return `−${-floor}`;
       if (floor === 0) return i18n._(msg({ message: 'Ground', context: 'floor' }));
       return i18n._(
@@ -54,7 +54,7 @@ export function createFormatters(locale: Locale): Formatters {
       i18n._(msg`${plural(roomCount, { one: '# room', other: '# rooms' })}`),
 
     // Hermes has no Intl.ListFormat.
-    formatList: (items) => {
+    formatList: (items): string => {
       const lastItem = items.at(-1) ?? '';
       const firstItems = items.slice(0, -1).join(', ');
       return items.length < 2 ? lastItem : i18n._(msg`${firstItems} and ${lastItem}`);

@@ -1,5 +1,6 @@
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_400Regular_Italic } from '@expo-google-fonts/inter/400Regular_Italic';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import type { TextStyle } from 'react-native';
@@ -7,6 +8,7 @@ import type { TextStyle } from 'react-native';
 export const FONT_ASSETS = {
   Fraunces_600SemiBold,
   Inter_400Regular,
+  Inter_400Regular_Italic,
   Inter_500Medium,
   Inter_600SemiBold,
 };
@@ -15,6 +17,7 @@ export const FONT_ASSETS = {
 export const FONT_FAMILIES = {
   serif: 'Fraunces_600SemiBold',
   regular: 'Inter_400Regular',
+  italic: 'Inter_400Regular_Italic',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
 } as const satisfies Record<string, keyof typeof FONT_ASSETS>;

@@ -59,8 +59,9 @@ export function Sheet(props: SheetProps): ReactNode {
 
   useEffect(() => {
     if (!isOpen) return;
+    pendingActionRef.current = undefined;
     Keyboard.dismiss();
-    return () => Keyboard.dismiss();
+    return (): void => Keyboard.dismiss();
   }, [isOpen]);
 
   useEffect(() => {
@@ -70,7 +71,7 @@ export function Sheet(props: SheetProps): ReactNode {
       // Only iOS calls onDismiss.
       if (Platform.OS !== 'ios') runPendingAction();
     }, CLOSE_DURATION_MS);
-    return () => clearTimeout(timeoutId);
+    return (): void => clearTimeout(timeoutId);
   }, [isOpen, isPresented, runPendingAction]);
 
   return (

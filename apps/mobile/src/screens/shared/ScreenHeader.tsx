@@ -21,8 +21,9 @@ export function ScreenHeader({ title, onClose, children }: ScreenHeaderProps): R
       options={{
         title,
         headerShown: true,
-        headerLeft: onClose && (() => <IconButton icon={X} label={t`Close`} onPress={onClose} />),
-        headerRight: children ? () => <Row gap="xs">{children}</Row> : undefined,
+        headerLeft:
+          onClose && ((): ReactNode => <IconButton icon={X} label={t`Close`} onPress={onClose} />),
+        headerRight: children ? (): ReactNode => <Row gap="xs">{children}</Row> : undefined,
       }}
     />
   );

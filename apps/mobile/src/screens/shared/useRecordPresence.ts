@@ -18,7 +18,7 @@ export function useRecordPresence(recordId: string, isPresent: boolean): RecordP
   useEffect(() => {
     if (!isRemoved) return;
     const timeoutId = setTimeout(() => setHasDelayElapsed(true), REMOVAL_DELAY_MS);
-    return () => {
+    return (): void => {
       clearTimeout(timeoutId);
       setHasDelayElapsed(false);
     };
