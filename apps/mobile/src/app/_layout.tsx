@@ -4,11 +4,15 @@ import type { ReactNode } from 'react';
 
 import { useStores } from '../hooks/useStores';
 import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
+import { ScreenErrorBoundary } from '../screens/Recovery/ScreenErrorBoundary';
 import { UiProviders } from '../shell/UiProviders';
 import { useNavigationTheme, useStackScreenOptions } from '../theme';
 
-// A deep link opens above the tabs, so there is always a screen to go back to.
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // A deep link opens above the tabs, so there is always a screen to go back to.
+  anchor: '(tabs)',
+  screenErrorBoundary: ScreenErrorBoundary,
+};
 
 const SEARCH = 'searches/[searchId]';
 const VISIT = `${SEARCH}/visits/[visitId]`;
@@ -54,6 +58,7 @@ export default observer(function RootLayout(): ReactNode {
   );
 });
 
+/** Catches the errors outside any screen: in a layout, a header or the tab bar. */
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   const { device } = useStores();
   return (

@@ -8,7 +8,7 @@ import { StoresProvider } from '../../src/shell/StoresProvider';
 import { openStores } from '../../src/stores/openStores';
 import type { Phone } from './createPhone';
 
-const ROUTES_DIRECTORY = path.join(__dirname, '../../src/app');
+export const ROUTES_DIRECTORY = path.join(__dirname, '../../src/app');
 
 /** Advances Jest's fake timers, and applies every update that they and pending promises cause. */
 export async function advanceTimers(durationMs = 0) {

@@ -1,14 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import { ErrorState, Screen } from '../../components';
+import { Button, ErrorState, Screen } from '../../components';
 
 interface RecoveryScreenProps {
   cause: 'database' | 'render';
   onRetry: () => void;
+  onGoBack?: () => void;
 }
 
-export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps): ReactNode {
+export function RecoveryScreen({ cause, onRetry, onGoBack }: RecoveryScreenProps): ReactNode {
   const { t } = useLingui();
   const textsByCause = {
     database: {
@@ -23,6 +24,7 @@ export function RecoveryScreen({ cause, onRetry }: RecoveryScreenProps): ReactNo
   return (
     <Screen hasTopInset>
       <ErrorState {...textsByCause[cause]} onRetry={onRetry} />
+      {onGoBack ? <Button variant="text" label={t`Go back`} onPress={onGoBack} /> : null}
     </Screen>
   );
 }
