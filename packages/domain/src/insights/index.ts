@@ -12,6 +12,7 @@ export * from './scoreEstimate';
 export * from './scoreForPrice';
 export { roundScore } from './scoreTolerance';
 export * from './sellerEstimate';
+export * from './shortAddress';
 export * from './typicalHome';
 export * from './visitsToCheck';
 export * from './visitsToRate';

@@ -9,6 +9,7 @@ import { buildSampleRecords, type SampleRecords } from './buildSampleRecords';
 import { buildAnnecySearch, buildHouseSearch, buildLyonSearch } from './samples/familySearches';
 import { buildLimitsSearch, buildLongTextSearch } from './samples/generatedSearches';
 import { buildNantesSearch, buildPornicSearch, buildRennesSearch } from './samples/localSearches';
+import { buildScoringEdgeCasesSearch } from './samples/scoringEdgeCases';
 import {
   ILLUSTRATION_NAMES,
   type IllustrationName,
@@ -30,6 +31,7 @@ const SCENARIOS = {
     mode: 'account',
     searchBuilders: [buildLyonSearch, buildHouseSearch, buildAnnecySearch],
   },
+  'scoring-edge-cases': { mode: 'account', searchBuilders: [buildScoringEdgeCasesSearch] },
   'long-text': { mode: 'account', searchBuilders: [buildLongTextSearch] },
   limits: { mode: 'account', searchBuilders: [buildLimitsSearch] },
 } satisfies Record<string, Scenario>;

@@ -42,6 +42,7 @@ export const ComparisonTable = observer(function ComparisonTable({
     columnCount: columns.length,
     longestPriceLength: Math.max(...visits.map(({ price }) => formatMoney(price, currency).length)),
   });
+  const rowsCardStyle = layout.isStacked ? styles.stackedRowsCard : styles.rowsCard;
   const changeButton = <ChangeVisitsButton goal={goal} onPress={onChangeVisits} />;
 
   return (
@@ -62,15 +63,15 @@ export const ComparisonTable = observer(function ComparisonTable({
       }
     >
       <View style={styles.blocks}>
-        <Card isPadded={false} style={[styles.rowsCard, styles.joinedToHeader]}>
+        <Card isPadded={false} style={[rowsCardStyle, styles.joinedToHeader]}>
           <CriterionRows {...comparison} />
           <ScoreRows {...comparison} />
         </Card>
         <LeadBanner {...comparison} />
-        <FailedMustHavesCard {...comparison} />
-        <Card isPadded={false} style={styles.rowsCard}>
+        <Card isPadded={false} style={rowsCardStyle}>
           <FactRows {...comparison} />
         </Card>
+        <FailedMustHavesCard {...comparison} />
         <PinnedView>
           <Row>
             <BestMark />
@@ -91,6 +92,8 @@ const useStyles = createThemedStyles((colors) => ({
   headerBackdrop: { paddingTop: SPACING.sm, backgroundColor: colors.background },
   headerCard: { padding: TABLE_PADDING, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   rowsCard: { padding: TABLE_PADDING },
+  // The last row's divider stands in for the bottom border.
+  stackedRowsCard: { paddingHorizontal: TABLE_PADDING, borderBottomWidth: 0 },
   joinedToHeader: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   blocks: { gap: SPACING.md },
   legendText: { flex: 1 },

@@ -1,6 +1,11 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { type CriterionPoints, explainLead, type Visit } from '@property-visit-notes/domain';
+import {
+  type CriterionPoints,
+  explainLead,
+  shortenAddress,
+  type Visit,
+} from '@property-visit-notes/domain';
 import { compact } from 'es-toolkit';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { observer } from 'mobx-react-lite';
@@ -25,10 +30,11 @@ export const LeadBanner = observer(function LeadBanner({
   if (!lead) return null;
 
   const { first, second, isTie } = lead;
+  const visits = columns.map(({ visit }) => visit);
 
   function describeDifference(): string {
-    const firstName = first.visit.addressLabel;
-    const secondName = second.visit.addressLabel;
+    const firstName = shortenAddress(first.visit, visits);
+    const secondName = shortenAddress(second.visit, visits);
     if (isTie) return t`${firstName} and ${secondName} are tied`;
 
     const pointCount = first.score - second.score;
@@ -39,7 +45,7 @@ export const LeadBanner = observer(function LeadBanner({
 
   function describeAdvantages(visit: Visit, advantages: CriterionPoints[]): string | null {
     if (advantages.length === 0) return null;
-    const visitName = visit.addressLabel;
+    const visitName = shortenAddress(visit, visits);
     const criterionNames = formatList(
       advantages
         .slice(0, NAMED_CRITERION_COUNT)

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { isVisitEligible } from '@property-visit-notes/domain';
+import { isVisitEligible, shortenAddress } from '@property-visit-notes/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,11 +21,12 @@ export function TableHeader({ search, columns, corner }: TableHeaderProps): Reac
   const { t } = useLingui();
   const openVisit = useOpenVisit();
   const { isStacked, labelWidth, columnWidth } = useTableLayout();
+  const visits = columns.map(({ visit }) => visit);
 
   return (
     <View style={styles.header}>
       {!isStacked && <View style={[styles.corner, { width: labelWidth }]}>{corner}</View>}
-      {columns.map(({ visit }) => (
+      {visits.map((visit) => (
         <Touchable
           key={visit.id}
           onPress={() => openVisit(visit)}
@@ -37,7 +38,7 @@ export function TableHeader({ search, columns, corner }: TableHeaderProps): Reac
             style={[styles.cover, !isVisitEligible(visit) && styles.dimmed]}
           />
           <Text variant="small" weight="semibold" align="center" numberOfLines={2}>
-            {visit.addressLabel}
+            {shortenAddress(visit, visits)}
           </Text>
           {!isVisitEligible(visit) && (
             <Text variant="small" color="textSecondary" align="center">
@@ -53,7 +54,7 @@ export function TableHeader({ search, columns, corner }: TableHeaderProps): Reac
 const styles = StyleSheet.create({
   header: { flexDirection: 'row' },
   corner: { justifyContent: 'center' },
-  column: { gap: SPACING.xs },
-  cover: { height: 52, margin: CELL_MARGIN, borderRadius: RADIUS.input },
+  column: { gap: SPACING.xs, padding: CELL_MARGIN },
+  cover: { height: 48, borderRadius: RADIUS.input },
   dimmed: { opacity: 0.5 },
 });

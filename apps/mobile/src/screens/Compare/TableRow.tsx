@@ -41,7 +41,7 @@ export function TableRow({
   const { isStacked, labelWidth } = useTableLayout();
 
   return (
-    <View style={!isStacked && styles.row}>
+    <View style={isStacked ? styles.stackedRow : styles.row}>
       <PinnedView style={[styles.label, isStacked && styles.stackedLabel, { width: labelWidth }]}>
         <Text
           variant="caption"
@@ -144,6 +144,7 @@ export function BestMark(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
+  stackedRow: { paddingBottom: SPACING.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
   label: { justifyContent: 'center', paddingHorizontal: SPACING.xs, paddingVertical: CELL_MARGIN },
   stackedLabel: {
     flexDirection: 'row',
@@ -155,7 +156,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   text: { flexShrink: 1 },
   cell: {
-    minHeight: 40,
+    minHeight: 38,
     justifyContent: 'center',
     gap: 2,
     margin: CELL_MARGIN,

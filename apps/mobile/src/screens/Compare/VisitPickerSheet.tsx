@@ -1,6 +1,6 @@
 import { Trans, useLingui } from '@lingui/react/macro';
 import {
-  createVisitTextMatcher,
+  filterRankedVisits,
   MAX_COMPARED_VISITS,
   MIN_COMPARED_VISITS,
 } from '@property-visit-notes/domain';
@@ -56,7 +56,6 @@ const VisitPicker = observer(function VisitPicker({
   const selectedCount = selectedIds.length;
   const isFull = selectedCount === MAX_COMPARED_VISITS;
   const options = uniqBy([...columns, ...profile.rankedVisits], ({ visit }) => visit.id);
-  const isMatch = createVisitTextMatcher(query);
   const listHeight = Math.min(
     options.length * PICKER_ROW_HEIGHT,
     windowHeight * MAX_LIST_WINDOW_FRACTION,
@@ -66,7 +65,7 @@ const VisitPicker = observer(function VisitPicker({
     <>
       {options.length >= MIN_FILTERED_VISIT_COUNT && (
         <TextField
-          label={t`Filter by address`}
+          label={t`Filter by address or notes`}
           value={query}
           onChangeText={setQuery}
           autoCorrect={false}
@@ -77,7 +76,7 @@ const VisitPicker = observer(function VisitPicker({
           nestedScrollEnabled
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          data={options.filter(({ visit }) => isMatch(visit))}
+          data={filterRankedVisits(options, { query, status: null })}
           keyExtractor={({ visit }) => visit.id}
           renderItem={({ item }) => {
             const isSelected = selectedIds.includes(item.visit.id);
@@ -93,7 +92,7 @@ const VisitPicker = observer(function VisitPicker({
           }}
           ListEmptyComponent={
             <Text color="textSecondary">
-              <Trans>No address matches. Try fewer letters.</Trans>
+              <Trans>Nothing matches. Try fewer words.</Trans>
             </Text>
           }
         />

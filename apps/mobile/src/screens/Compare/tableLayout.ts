@@ -5,7 +5,7 @@ const TABLE_BORDER_WIDTH = 1;
 const TABLE_INSETS = 2 * (TABLE_PADDING + TABLE_BORDER_WIDTH);
 
 // At the default text size.
-const LABEL_WIDTH = 108;
+const LABEL_WIDTH = 112;
 const MIN_COLUMN_WIDTH = 66;
 const PRICE_CHARACTER_WIDTH = 7.4;
 /** From this width, a cell's value is set in the larger type. */

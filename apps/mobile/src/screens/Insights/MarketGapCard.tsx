@@ -61,7 +61,7 @@ export const MarketGapCard = observer(function MarketGapCard({
             {describeGap()}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {details.join(' ')}
+            {details.join('\n')}
           </Text>
         </View>
       </Row>

@@ -54,7 +54,7 @@ export const ScoreForPriceCard = observer(function ScoreForPriceCard({
       />
       {notes.length > 0 && (
         <Text variant="caption" color="textSecondary">
-          {notes.join(' ')}
+          {notes.join('\n')}
         </Text>
       )}
       <ExpandableRows>

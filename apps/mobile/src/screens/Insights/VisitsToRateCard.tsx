@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { listVisitsToRate, MIN_COMPARED_VISITS } from '@property-visit-notes/domain';
+import { differenceBy } from 'es-toolkit';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
@@ -24,11 +25,18 @@ export const VisitsToRateCard = observer(function VisitsToRateCard({
     ownProfile.hasWeights && selectedProfile.memberProfiles.includes(ownProfile);
   if (!canContribute || insights.rankedVisitCount >= MIN_COMPARED_VISITS) return null;
 
-  const visitsToRate = listVisitsToRate(ownProfile.rankedVisits, nowMs);
+  // "What to check next" already lists the partly rated visits that could come first.
+  const visitsToRate = differenceBy(
+    listVisitsToRate(ownProfile.rankedVisits, nowMs),
+    insights.visitsToCheck,
+    ({ visit }) => visit.id,
+  );
+  if (visitsToRate.length === 0 && insights.visitsToCheck.length > 0) return null;
+
   return (
     <InsightCard
       title={t`What to rate next`}
-      description={t`Once two homes are rated, you will see which gives the most for its price, and how firm its lead is.`}
+      description={t`Once two homes are rated, you will see which gives the most for its price, and how firm the ranking is.`}
     >
       {visitsToRate.length === 0 ? (
         <AddVisitButton search={search} />

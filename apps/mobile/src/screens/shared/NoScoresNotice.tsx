@@ -2,26 +2,27 @@ import { useLingui } from '@lingui/react/macro';
 import { useRouter } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { Banner, Button, OptionSheet } from '../../components';
+import { Banner, Button } from '../../components';
 import { useSave } from '../../hooks/useSave';
 import { hasScores } from '../../stores/insights/hasScores';
 import type { SearchStore } from '../../stores/SearchStore';
-import { MemberAvatar } from './MemberAvatar';
+import { CopyPrioritiesButton } from './CopyPrioritiesButton';
 import { useMemberName } from './useMemberName';
-
-interface NoticeProps {
-  search: SearchStore;
-}
 
 /**
  * Says why the selected profile has no score: no priorities, or no rating in a search that others
  * have rated. Renders nothing otherwise. For the sections of the Search screen.
  */
-export const NoScoresNotice = observer(function NoScoresNotice({ search }: NoticeProps): ReactNode {
+export const NoScoresNotice = observer(function NoScoresNotice({
+  search,
+}: {
+  search: SearchStore;
+}): ReactNode {
   const { t } = useLingui();
   const save = useSave();
+  const router = useRouter();
   const getMemberName = useMemberName(search);
   const { selectedProfile: profile, ownProfile, everyoneProfile } = search;
   if (hasScores(profile)) return null;
@@ -36,40 +37,9 @@ export const NoScoresNotice = observer(function NoScoresNotice({ search }: Notic
     />
   );
   if (hasWeights && !everyoneButton) return null;
+
   if (!hasWeights && profile.memberProfiles.includes(ownProfile)) {
-    return <OwnPrioritiesNotice search={search}>{everyoneButton}</OwnPrioritiesNotice>;
-  }
-
-  const memberName = getMemberName(profile.id);
-  function getTitle(): string {
-    if (!hasWeights) return t`${memberName} has not set any priority yet`;
-    return profile === ownProfile
-      ? t`You have not rated any visit on your priorities yet`
-      : t`${memberName} has no score yet`;
-  }
-
-  return (
-    <Banner icon={Info} title={getTitle()}>
-      {everyoneButton}
-    </Banner>
-  );
-});
-
-const OwnPrioritiesNotice = observer(function OwnPrioritiesNotice({
-  search,
-  children,
-}: NoticeProps & { children: ReactNode }): ReactNode {
-  const { t } = useLingui();
-  const save = useSave();
-  const router = useRouter();
-  const getMemberName = useMemberName(search);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const sourceProfiles = search.everyoneProfile.memberProfiles.filter(
-    ({ hasWeights }) => hasWeights,
-  );
-
-  return (
-    <>
+    return (
       <Banner
         icon={Info}
         title={t`No scores without priorities`}
@@ -80,28 +50,23 @@ const OwnPrioritiesNotice = observer(function OwnPrioritiesNotice({
           label={t`Set my priorities`}
           onPress={() => router.setParams({ section: 'criteria' })}
         />
-        {sourceProfiles.length > 0 && (
-          <Button
-            isCompact
-            variant="text"
-            label={t`Copy from…`}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
-        {children}
+        <CopyPrioritiesButton search={search} />
+        {everyoneButton}
       </Banner>
-      <OptionSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={t`Copy whose priorities?`}
-        description={t`You can change them afterwards.`}
-        options={sourceProfiles.map(({ id }) => ({
-          value: id,
-          label: getMemberName(id),
-          leading: <MemberAvatar search={search} userId={id} />,
-        }))}
-        onChange={(userId) => save(() => search.priorities.copyWeights(userId))}
-      />
-    </>
+    );
+  }
+
+  function getTitle(): string {
+    const memberName = getMemberName(profile.id);
+    if (!hasWeights) return t`${memberName} has not set any priority yet`;
+    return profile === ownProfile
+      ? t`You have not rated any visit on your priorities yet`
+      : t`${memberName} has no score yet`;
+  }
+
+  return (
+    <Banner icon={Info} title={getTitle()}>
+      {everyoneButton}
+    </Banner>
   );
 });
