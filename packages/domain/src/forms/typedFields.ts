@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parseNumber, type QuantityType } from '../parsing/parseNumber';
 
 /** The `params.reason` of the custom issues that form schemas raise beside zod's own. */
-export type FormIssueReason = 'required' | 'invalidNumber' | 'dateTooLate';
+export type FormIssueReason = 'required' | 'invalidNumber' | 'dateTooLate' | 'duplicateCriterion';
 
 /** Returns a schema that parses typed text as a number (null when blank) and pipes it to `valueSchema`. */
 export function createTypedNumberSchema<Value extends number | null>(

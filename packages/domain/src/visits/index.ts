@@ -1,0 +1,5 @@
+export * from './areaShortfall';
+export * from './checklistItems';
+export * from './draftProgress';
+export * from './upcomingVisits';
+export * from './visitFilter';
