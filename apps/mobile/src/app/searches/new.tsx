@@ -1,3 +1,7 @@
-export default function TemporaryRoute(): null {
-  return null;
+import type { ReactNode } from 'react';
+
+import { NewSearchScreen } from '../../screens/SearchEditor/NewSearchScreen';
+
+export default function NewSearchRoute(): ReactNode {
+  return <NewSearchScreen />;
 }

@@ -1,3 +1,7 @@
-export default function TemporaryRoute(): null {
-  return null;
+import type { ReactNode } from 'react';
+
+import { SearchesScreen } from '../../../screens/Searches/SearchesScreen';
+
+export default function SearchesRoute(): ReactNode {
+  return <SearchesScreen />;
 }

@@ -1,3 +1,9 @@
-export default function TemporaryRoute(): null {
-  return null;
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EditSearchScreen } from '../../../screens/SearchEditor/EditSearchScreen';
+
+export default function EditSearchRoute(): ReactNode {
+  const { searchId } = useLocalSearchParams<{ searchId: string }>();
+  return <EditSearchScreen searchId={searchId} />;
 }

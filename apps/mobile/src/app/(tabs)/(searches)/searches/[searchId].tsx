@@ -1,11 +1,9 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
-import { observer } from 'mobx-react-lite';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useStores } from '../../../../hooks/useStores';
+import { SearchScreen } from '../../../../screens/Search/SearchScreen';
 
-export default observer(function TemporaryRoute(): ReactNode {
-  const { searchId } = useLocalSearchParams<{ searchId: string }>();
-  const search = useStores().notebook.getSearch(searchId);
-  return <Stack.Screen options={{ title: search?.record.title ?? '' }} />;
-});
+export default function SearchRoute(): ReactNode {
+  const { searchId, section } = useLocalSearchParams<{ searchId: string; section?: string }>();
+  return <SearchScreen searchId={searchId} sectionName={section} />;
+}

@@ -1,0 +1,88 @@
+import { useLingui } from '@lingui/react/macro';
+import { type Criterion, UNSET_PRIORITY_FIELDS } from '@property-visit-notes/domain';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, IconButton, Row, Text, WeightSlider } from '../../components';
+import { useSave } from '../../hooks/useSave';
+import { getWeightLabel } from '../../i18n/labels';
+import type { SearchStore } from '../../stores/SearchStore';
+import { SPACING } from '../../theme';
+import { getMustHaveLabel } from './getMustHaveLabel';
+
+interface CriterionRowProps {
+  search: SearchStore;
+  criterion: Criterion;
+  onOpenMenu: () => void;
+}
+
+export const CriterionRow = observer(function CriterionRow({
+  search,
+  criterion: { id, name },
+  onOpenMenu,
+}: CriterionRowProps): ReactNode {
+  const { t } = useLingui();
+  const save = useSave();
+  const priority = search.priorities.getPriority(search.ownProfile.id, id);
+  const { weight, minimumStars } = priority ?? UNSET_PRIORITY_FIELDS;
+
+  return (
+    <View style={styles.row}>
+      <Row style={styles.heading}>
+        <Row style={styles.texts}>
+          <Row style={styles.nameGroup}>
+            <Text weight="semibold" style={styles.name}>
+              {name}
+            </Text>
+            {!priority && (
+              <Badge tone="warning" label={t({ message: 'New', context: 'criterion' })} />
+            )}
+          </Row>
+          <Text variant="caption" color="textSecondary">
+            {`${t(getWeightLabel(weight))} · ${weight}`}
+          </Text>
+        </Row>
+        <IconButton
+          icon={Ellipsis}
+          color="textSecondary"
+          label={t`Options for ${name}`}
+          onPress={onOpenMenu}
+        />
+      </Row>
+      <WeightSlider
+        label={name}
+        value={weight}
+        onChange={(newWeight) =>
+          save(() => search.priorities.setPriority(id, { weight: newWeight }))
+        }
+      />
+      {minimumStars !== null && (
+        <Badge
+          tone="success"
+          icon={ShieldCheck}
+          label={`${t`Must-have`} · ${t(getMustHaveLabel(minimumStars))}`}
+          style={styles.mustHave}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg },
+  // The menu button's touch target is larger than its icon.
+  heading: { gap: 0, marginRight: -SPACING.md, marginBottom: -SPACING.sm },
+  texts: {
+    flex: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: 0,
+    paddingVertical: SPACING.sm,
+  },
+  nameGroup: { maxWidth: '100%' },
+  name: { flexShrink: 1 },
+  mustHave: { alignSelf: 'flex-start', marginBottom: SPACING.md },
+});

@@ -1,0 +1,31 @@
+import { useLingui } from '@lingui/react/macro';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+
+import { EmptyState, Screen } from '../../components';
+import type { SearchStore } from '../../stores/SearchStore';
+import { AddVisitButton } from '../shared/AddVisitButton';
+import { DraftRow } from './DraftRow';
+import { getVisitCountLabel } from './getVisitCountLabel';
+
+export const NoVisits = observer(function NoVisits({ search }: { search: SearchStore }): ReactNode {
+  const { t } = useLingui();
+  const { goal } = search.record;
+  return (
+    <Screen>
+      {search.drafts.all.map((draft) => (
+        <DraftRow key={draft.visitId} search={search} draft={draft} />
+      ))}
+      <EmptyState
+        title={t(getVisitCountLabel(goal, 0))}
+        description={
+          goal === 'sell'
+            ? t`Note the homes for sale around yours, and see where your asking price stands.`
+            : t`Note the facts, take photos and rate each home. Your ranking builds itself.`
+        }
+      >
+        <AddVisitButton search={search} />
+      </EmptyState>
+    </Screen>
+  );
+});

@@ -1,0 +1,34 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme';
+import { NoScoresNotice } from '../shared/NoScoresNotice';
+import { ProfilePicker } from '../shared/ProfilePicker';
+import { DraftRow } from './DraftRow';
+import { NextVisitBanner } from './NextVisitBanner';
+import { VisitToolbar, type VisitToolbarProps } from './VisitToolbar';
+
+/** Keeps only the toolbar while the filter is open, so that the matches show above the keyboard. */
+export const VisitListHeader = observer(function VisitListHeader(
+  props: VisitToolbarProps,
+): ReactNode {
+  const { search, matchCount } = props;
+  return (
+    <View style={styles.header}>
+      {matchCount === null && (
+        <>
+          <ProfilePicker search={search} />
+          <NoScoresNotice search={search} />
+          <NextVisitBanner visits={search.visits.all} />
+          {search.drafts.all.map((draft) => (
+            <DraftRow key={draft.visitId} search={search} draft={draft} />
+          ))}
+        </>
+      )}
+      <VisitToolbar {...props} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ header: { gap: SPACING.sm, paddingTop: SPACING.md } });
