@@ -16,6 +16,7 @@ export default defineConfig({
           include: ['apps/server/test/**/*.test.ts', 'test/{contract,sync}/**/*.test.ts'],
           testTimeout: 60_000,
           hookTimeout: 60_000,
+          expect: { poll: { timeout: 30_000 } },
         },
       },
     ],

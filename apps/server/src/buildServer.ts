@@ -68,6 +68,10 @@ export async function buildServer({
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
+  // Otherwise a connection that is busy at shutdown stays open for 72 s after its response.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = 1;
+  });
 
   const database = openDatabase(databaseUrl, server.log);
   const context: CommandContext = { ...services, database, logger: server.log };

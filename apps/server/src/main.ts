@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { DrizzleQueryError } from 'drizzle-orm';
 
 import { DiskFileStorage } from './adapters/DiskFileStorage';
 import { SmtpMailer } from './adapters/SmtpMailer';
@@ -21,15 +22,16 @@ async function startServer(): Promise<void> {
     trustedProxies: config.TRUST_PROXY,
   });
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
     if (err) server.log.error({ err }, 'uncaught error');
+    server.log.info({ signal }, 'shutting down');
     await server.close();
   });
   await server.listen({ host: config.HOST, port: config.PORT });
 }
 
 startServer().catch((error: Error) => {
-  console.error(error.message);
-  if (error.cause instanceof Error) console.error(`Cause: ${error.cause.message}`);
+  // The message of a failed migration holds its SQL; the reason is in `cause`.
+  console.error(error instanceof DrizzleQueryError ? error : error.message);
   process.exit(1);
 });

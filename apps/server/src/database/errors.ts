@@ -1,8 +1,16 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
-/** SQLSTATE classes: connection, transaction rollback, insufficient resources, operator action. */
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+/** The SQLSTATE classes caused by the state of the database rather than by the statement. */
+const TRANSIENT_SQLSTATE_CLASSES = [
+  '08', // connection exception
+  '28', // login refused
+  '3D', // database missing
+  '40', // transaction rolled back
+  '53', // insufficient resources
+  '55', // not accepting connections, or lock not available
+  '57', // operator intervention
+];
 
 export class DatabaseConnectionError extends Error {
   constructor(cause: unknown) {
@@ -18,5 +26,6 @@ export function isTransientDatabaseError(error: unknown): boolean {
   if (!(error instanceof DrizzleQueryError)) return false;
   // A failed query without a reply from PostgreSQL is a failure of the connection.
   if (!(error.cause instanceof DatabaseError)) return true;
-  return TRANSIENT_SQLSTATE_PATTERN.test(error.cause.code ?? '');
+  const { code } = error.cause;
+  return TRANSIENT_SQLSTATE_CLASSES.some((errorClass) => code?.startsWith(errorClass));
 }

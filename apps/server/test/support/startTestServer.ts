@@ -46,22 +46,29 @@ export async function startTestServer({
   });
   const url = server.listeningOrigin;
 
+  function stopListening() {
+    // A browser opens connections ahead of its requests, and `close` would wait for them.
+    server.server.closeAllConnections();
+    return server.close();
+  }
+
   return {
     /** The origin, without `/v1`. */
     url,
     database,
     photoDirectory,
+    environment,
     logLines,
     listPhotoKeys,
     getLastEmail: smtpServer.getLastEmail,
     getLastSignInCode: smtpServer.getLastSignInCode,
     /** Replaces the server with a new one on the same port and resources. */
     async restart() {
-      await server.close();
+      await stopListening();
       server = await startListening(Number(new URL(url).port));
     },
     async close() {
-      await server.close();
+      await stopListening();
       await release();
     },
   };

@@ -1,0 +1,72 @@
+import { mkdir, readdir, utimes, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import { MS_PER_HOUR } from '../src/time';
+import { signIn } from './support/ApiClient';
+import { createInvitation, createSearch } from './support/scenarios';
+import { startTestServer, type TestServer } from './support/startTestServer';
+import { TestClock } from './support/TestClock';
+
+async function startCleaningServer() {
+  const clock = new TestClock();
+  const server = await startTestServer({ clock, cleanupIntervalMs: 100 });
+  onTestFinished(server.close);
+  return { clock, server };
+}
+
+/** Adds one row to each table that expires. */
+async function createExpiringRows(server: TestServer) {
+  const user = await signIn(server);
+  await createInvitation(user, await createSearch(user));
+  await user.send('POST', '/invitations/redeem', { code: 'AAAAAAAA' });
+}
+
+async function writePhotoFile(server: TestServer, directoryKey: string) {
+  await mkdir(join(server.photoDirectory, directoryKey), { recursive: true });
+  await writeFile(join(server.photoDirectory, directoryKey, 'photo.jpg'), '');
+}
+
+test.each([
+  { table: 'failed_redemptions', dayCount: 1 },
+  { table: 'sign_in_codes', dayCount: 1 },
+  { table: 'sessions', dayCount: 180 },
+  { table: 'invitations', dayCount: 372 },
+])(
+  'deletes a row of $table after $dayCount days and keeps a recent one',
+  async ({ table, dayCount }) => {
+    const { clock, server } = await startCleaningServer();
+    const selectRows = () => server.database.query(`select id from ${table}`);
+    await createExpiringRows(server);
+    const [expiredRow] = await selectRows();
+
+    clock.advanceDays(dayCount);
+    await createExpiringRows(server);
+
+    await expect.poll(selectRows).not.toContainEqual(expiredRow);
+    expect(await selectRows()).toHaveLength(1);
+  },
+);
+
+test('deletes the files that a crash left after a deletion, and no other', async () => {
+  const { server } = await startCleaningServer();
+  await writePhotoFile(server, 'searches/deleted');
+  await writePhotoFile(server, 'searches/unknown');
+
+  await server.database.query("insert into orphaned_files values ('searches/deleted')");
+
+  await expect.poll(() => server.listPhotoKeys()).toEqual(['searches/unknown/photo.jpg']);
+});
+
+test('deletes an incomplete file after one hour and keeps one that is being written', async () => {
+  const { clock, server } = await startCleaningServer();
+  const directory = join(server.photoDirectory, 'incomplete');
+  await writeFile(join(directory, 'recent'), '');
+  await writeFile(join(directory, 'abandoned'), '');
+
+  const modificationDate = new Date(clock.getTime() - 2 * MS_PER_HOUR);
+  await utimes(join(directory, 'abandoned'), modificationDate, modificationDate);
+
+  await expect.poll(() => readdir(directory)).toEqual(['recent']);
+});
