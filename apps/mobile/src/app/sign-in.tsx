@@ -1,3 +1,7 @@
-export default function TemporaryRoute(): null {
-  return null;
+import type { ReactNode } from 'react';
+
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+
+export default function SignInRoute(): ReactNode {
+  return <SignInScreen />;
 }

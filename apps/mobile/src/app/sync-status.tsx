@@ -1,3 +1,7 @@
-export default function TemporaryRoute(): null {
-  return null;
+import type { ReactNode } from 'react';
+
+import { SyncStatusScreen } from '../screens/SyncStatus/SyncStatusScreen';
+
+export default function SyncStatusRoute(): ReactNode {
+  return <SyncStatusScreen />;
 }

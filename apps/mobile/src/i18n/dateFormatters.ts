@@ -6,7 +6,7 @@ import { getI18n } from './getI18n';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+export const DAY_MS = 24 * HOUR_MS;
 const MAX_RELATIVE_DAY_COUNT = 6;
 
 /** Both write the day before the month and use a 24-hour clock. */

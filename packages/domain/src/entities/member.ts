@@ -25,6 +25,18 @@ export const invitationCodeSchema = z
   .length(INVITATION_CODE_LENGTH)
   .regex(/^[A-Z0-9]+$/);
 
+/** Accepts a code, an invitation's link, or a whole message that contains the link. */
+export const pastedInvitationSchema = z
+  .string()
+  .overwrite((text) => /\/join\/(\w+)/i.exec(text)?.[1] ?? text)
+  .pipe(invitationCodeSchema);
+
+/** Returns `code` in two halves, separated by a no-break space. */
+export function formatInvitationCode(code: string): string {
+  const middleIndex = INVITATION_CODE_LENGTH / 2;
+  return `${code.slice(0, middleIndex)}\u00A0${code.slice(middleIndex)}`;
+}
+
 export const INVITATION_STATES = ['pending', 'used', 'revoked', 'expired'] as const;
 export type InvitationState = (typeof INVITATION_STATES)[number];
 

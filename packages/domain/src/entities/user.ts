@@ -4,6 +4,8 @@ import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH } from '../limits';
 import { createTextSchema, type Locale } from './primitives';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export const MAX_ATTEMPTS_PER_SIGN_IN_CODE = 5;
 
 /** Returns a typed sign-in or invitation code in upper case, without spaces or dashes. */
 export function normalizeCode(text: string): string {

@@ -1,3 +1,7 @@
-export default function TemporaryRoute(): null {
-  return null;
+import type { ReactNode } from 'react';
+
+import { SettingsScreen } from '../../screens/Settings/SettingsScreen';
+
+export default function SettingsRoute(): ReactNode {
+  return <SettingsScreen />;
 }

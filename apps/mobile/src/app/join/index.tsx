@@ -1,3 +1,7 @@
-export default function TemporaryRoute(): null {
-  return null;
+import type { ReactNode } from 'react';
+
+import { JoinScreen } from '../../screens/Join/JoinScreen';
+
+export default function JoinRoute(): ReactNode {
+  return <JoinScreen />;
 }

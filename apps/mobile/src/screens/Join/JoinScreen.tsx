@@ -1,0 +1,81 @@
+import { useLingui } from '@lingui/react/macro';
+import { formatInvitationCode, pastedInvitationSchema } from '@property-visit-notes/domain';
+import { useRouter } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import Users from 'lucide-react-native/icons/users';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useState } from 'react';
+
+import { useRequest } from '../../hooks/useRequest';
+import { useStores } from '../../hooks/useStores';
+import { RequestForm } from '../shared/RequestForm';
+import { needsSignIn } from '../SignIn/needsSignIn';
+import { resetToSearches } from '../SignIn/resetToSearches';
+import { SignInFlow } from '../SignIn/SignInFlow';
+import { StepLayout } from '../SignIn/StepLayout';
+import { INVITATION_REFUSALS } from './invitationRefusals';
+
+/** Signs the user in first where needed, then redeems the code that was typed or in the link. */
+export const JoinScreen = observer(function JoinScreen({
+  linkCode = '',
+}: {
+  linkCode?: string;
+}): ReactNode {
+  const { t } = useLingui();
+  const { account, sharing } = useStores();
+  const router = useRouter();
+  const [submittedCode, setSubmittedCode] = useState(
+    pastedInvitationSchema.safeParse(linkCode).data,
+  );
+
+  const redemption = useRequest(async (signal, code: string) => {
+    setSubmittedCode(code);
+    if (needsSignIn(account)) return { ok: true };
+
+    const result = await sharing.joinSearch(code);
+    if (result.ok && !signal.aborted) {
+      resetToSearches(router);
+      router.push(`/searches/${result.value.searchId}`);
+    }
+    return result;
+  });
+
+  if (submittedCode && needsSignIn(account)) {
+    const code = formatInvitationCode(submittedCode);
+    return (
+      <SignInFlow
+        renderEmailStep={(emailForm) => (
+          <StepLayout
+            icon={Mail}
+            title={t`Sign in to join`}
+            description={t`Confirm your email, and invitation ${code} will open the search. No password needed.`}
+          >
+            {emailForm}
+          </StepLayout>
+        )}
+      />
+    );
+  }
+
+  return (
+    <StepLayout
+      icon={Users}
+      title={t`Join a search`}
+      description={t`Enter the code that your relative sent you, or paste their message.`}
+    >
+      <RequestForm
+        schema={pastedInvitationSchema}
+        initialText={submittedCode ?? linkCode}
+        fieldProps={{
+          label: t`Invitation code`,
+          format: 'invitationCode',
+          autoFocus: !submittedCode,
+        }}
+        submitLabel={t`Join the search`}
+        autoSubmit="onMount"
+        request={redemption}
+        refusalMessages={INVITATION_REFUSALS}
+      />
+    </StepLayout>
+  );
+});

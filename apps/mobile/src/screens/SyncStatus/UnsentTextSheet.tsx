@@ -1,0 +1,53 @@
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { compact } from 'es-toolkit';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+
+import { Button, Card, FieldLabel, Sheet, SheetButton, Text } from '../../components';
+import type { UnsentText } from '../../database/localRecords';
+import { useCopyText } from '../../hooks/useCopyText';
+
+const FIELD_LABELS = { pros: msg`Pros`, cons: msg`Cons`, notes: msg`Notes` };
+
+interface UnsentTextSheetProps {
+  unsentTexts: UnsentText[];
+  isOpen: boolean;
+  onClose: () => void;
+  onDelete: () => void;
+}
+
+export function UnsentTextSheet({
+  unsentTexts,
+  onDelete,
+  ...sheetProps
+}: UnsentTextSheetProps): ReactNode {
+  const { t } = useLingui();
+  const copyText = useCopyText();
+  const entries = unsentTexts.map(({ addressLabel, field, text }) => ({
+    label: compact([addressLabel, t(FIELD_LABELS[field])]).join(' · '),
+    text,
+  }));
+  const fullText = entries.map(({ label, text }) => `${label}\n${text}`).join('\n\n');
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t`Your unsent text`}
+      description={t`This is the only copy. Paste it somewhere safe before you delete it.`}
+    >
+      {entries.map(({ label, text }, index) => (
+        <Card key={index}>
+          <FieldLabel>{label}</FieldLabel>
+          <Text selectable>{text}</Text>
+        </Card>
+      ))}
+      <Button
+        icon={Copy}
+        label={t`Copy my text`}
+        onPress={() => copyText(fullText, t`Text copied`)}
+      />
+      <SheetButton variant="destructiveText" label={t`Delete this text`} onPress={onDelete} />
+    </Sheet>
+  );
+}
