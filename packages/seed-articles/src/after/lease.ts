@@ -43,7 +43,13 @@ Keep the lease, the inventory and those photos together, somewhere you will stil
 
 ## Sources
 
-These rules apply to France. From Service-Public.fr, in French, as of 5 December 2026: [rent control](https://www.service-public.fr/particuliers/vosdroits/F1314), [floor area](https://www.service-public.fr/particuliers/vosdroits/F920), [the deposit](https://www.service-public.fr/particuliers/vosdroits/F31269), [agency fees](https://www.service-public.fr/particuliers/vosdroits/F375) and [the inventory](https://www.service-public.fr/particuliers/vosdroits/F31270).
+These rules apply to France. From Service-Public.fr, in French:
+
+- [Rent control](https://www.service-public.fr/particuliers/vosdroits/F1314), revised 24 November 2026
+- [Floor area](https://www.service-public.fr/particuliers/vosdroits/F920), revised 1 October 2026
+- [The deposit](https://www.service-public.fr/particuliers/vosdroits/F31269), revised 9 June 2026
+- [Agency fees](https://www.service-public.fr/particuliers/vosdroits/F375), revised 12 January 2026
+- [The inventory](https://www.service-public.fr/particuliers/vosdroits/F31270), revised 10 March 2026
 `,
   },
   fr: {
@@ -86,7 +92,13 @@ Rangez ensemble le bail, l’état des lieux et ces photos, là où vous saurez 
 
 ## Sources
 
-Ces règles s’appliquent en France. D’après Service-Public.fr, au 5 décembre 2026 : [encadrement des loyers](https://www.service-public.fr/particuliers/vosdroits/F1314), [surface habitable](https://www.service-public.fr/particuliers/vosdroits/F920), [dépôt de garantie](https://www.service-public.fr/particuliers/vosdroits/F31269), [frais d’agence](https://www.service-public.fr/particuliers/vosdroits/F375) et [état des lieux](https://www.service-public.fr/particuliers/vosdroits/F31270).
+Ces règles s’appliquent en France. D’après Service-Public.fr :
+
+- [Encadrement des loyers](https://www.service-public.fr/particuliers/vosdroits/F1314), fiche du 24 novembre 2026
+- [Surface habitable](https://www.service-public.fr/particuliers/vosdroits/F920), fiche du 1er octobre 2026
+- [Dépôt de garantie](https://www.service-public.fr/particuliers/vosdroits/F31269), fiche du 9 juin 2026
+- [Frais d’agence](https://www.service-public.fr/particuliers/vosdroits/F375), fiche du 12 janvier 2026
+- [État des lieux](https://www.service-public.fr/particuliers/vosdroits/F31270), fiche du 10 mars 2026
 `,
   },
 };

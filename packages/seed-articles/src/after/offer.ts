@@ -38,7 +38,13 @@ The bank’s offer stands for at least 30 days. You can accept it from the **ele
 
 ## Sources
 
-These rules apply to France. From Service-Public.fr, in French, as of 5 December 2026: [the offer](https://www.service-public.fr/particuliers/vosdroits/F2753), [the preliminary contract](https://www.service-public.fr/particuliers/vosdroits/F2965), [the deposit](https://www.service-public.fr/particuliers/vosdroits/F2604), [the loan condition](https://www.service-public.fr/particuliers/vosdroits/F188) and [home loans](https://www.service-public.fr/particuliers/vosdroits/F16123).
+These rules apply to France. From Service-Public.fr, in French:
+
+- [The offer](https://www.service-public.fr/particuliers/vosdroits/F2753), revised 16 October 2026
+- [The preliminary contract](https://www.service-public.fr/particuliers/vosdroits/F2965), revised 10 April 2026
+- [The deposit](https://www.service-public.fr/particuliers/vosdroits/F2604), revised 21 August 2025
+- [The loan condition](https://www.service-public.fr/particuliers/vosdroits/F188), revised 24 August 2026
+- [Home loans](https://www.service-public.fr/particuliers/vosdroits/F16123), revised 5 April 2024
 `,
   },
   fr: {
@@ -76,7 +82,13 @@ La banque maintient son offre 30 jours au minimum. Vous ne pouvez l’accepter q
 
 ## Sources
 
-Ces règles s’appliquent en France. D’après Service-Public.fr, au 5 décembre 2026 : [offre d’achat](https://www.service-public.fr/particuliers/vosdroits/F2753), [avant-contrat](https://www.service-public.fr/particuliers/vosdroits/F2965), [somme versée](https://www.service-public.fr/particuliers/vosdroits/F2604), [condition suspensive](https://www.service-public.fr/particuliers/vosdroits/F188) et [crédit immobilier](https://www.service-public.fr/particuliers/vosdroits/F16123).
+Ces règles s’appliquent en France. D’après Service-Public.fr :
+
+- [Offre d’achat](https://www.service-public.fr/particuliers/vosdroits/F2753), fiche du 16 octobre 2026
+- [Avant-contrat](https://www.service-public.fr/particuliers/vosdroits/F2965), fiche du 10 avril 2026
+- [Somme versée](https://www.service-public.fr/particuliers/vosdroits/F2604), fiche du 21 août 2025
+- [Condition suspensive](https://www.service-public.fr/particuliers/vosdroits/F188), fiche du 24 août 2026
+- [Crédit immobilier](https://www.service-public.fr/particuliers/vosdroits/F16123), fiche du 5 avril 2024
 `,
   },
 };

@@ -39,7 +39,18 @@ A fault in a report is rarely a reason to walk away. It is a cost to put a figur
 
 ## Sources
 
-These rules apply to France. From Service-Public.fr, in French, as of 5 December 2026: [DPE](https://www.service-public.fr/particuliers/vosdroits/F16096), [energy audit](https://www.service-public.fr/particuliers/vosdroits/F37110), [asbestos](https://www.service-public.fr/particuliers/vosdroits/F742), [lead](https://www.service-public.fr/particuliers/vosdroits/F1142), [gas](https://www.service-public.fr/particuliers/vosdroits/F17337), [wiring](https://www.service-public.fr/particuliers/vosdroits/F18692), [risks](https://www.service-public.fr/particuliers/vosdroits/F12239), [termites](https://www.service-public.fr/particuliers/vosdroits/F3150), [drainage](https://www.service-public.fr/particuliers/vosdroits/F31685) and [rental surveys](https://www.service-public.fr/particuliers/vosdroits/F33463).
+These rules apply to France. From Service-Public.fr, in French:
+
+- [DPE](https://www.service-public.fr/particuliers/vosdroits/F16096), revised 1 January 2026
+- [Energy audit](https://www.service-public.fr/particuliers/vosdroits/F37110), revised 14 September 2026
+- [Asbestos](https://www.service-public.fr/particuliers/vosdroits/F742), revised 16 October 2026
+- [Lead](https://www.service-public.fr/particuliers/vosdroits/F1142), revised 17 August 2026
+- [Gas](https://www.service-public.fr/particuliers/vosdroits/F17337), revised 17 September 2026
+- [Wiring](https://www.service-public.fr/particuliers/vosdroits/F18692), revised 17 September 2026
+- [Risks](https://www.service-public.fr/particuliers/vosdroits/F12239), revised 28 September 2026
+- [Termites](https://www.service-public.fr/particuliers/vosdroits/F3150), revised 26 February 2026
+- [Drainage](https://www.service-public.fr/particuliers/vosdroits/F31685), revised 26 February 2025
+- [Rental surveys](https://www.service-public.fr/particuliers/vosdroits/F33463), revised 20 February 2026
 `,
   },
   fr: {
@@ -78,7 +89,18 @@ Une anomalie justifie rarement de renoncer ; elle se chiffre. Retenez les trois 
 
 ## Sources
 
-Ces règles s’appliquent en France. D’après Service-Public.fr, au 5 décembre 2026 : [DPE](https://www.service-public.fr/particuliers/vosdroits/F16096), [audit énergétique](https://www.service-public.fr/particuliers/vosdroits/F37110), [amiante](https://www.service-public.fr/particuliers/vosdroits/F742), [plomb](https://www.service-public.fr/particuliers/vosdroits/F1142), [gaz](https://www.service-public.fr/particuliers/vosdroits/F17337), [électricité](https://www.service-public.fr/particuliers/vosdroits/F18692), [risques](https://www.service-public.fr/particuliers/vosdroits/F12239), [termites](https://www.service-public.fr/particuliers/vosdroits/F3150), [assainissement](https://www.service-public.fr/particuliers/vosdroits/F31685) et [diagnostics en location](https://www.service-public.fr/particuliers/vosdroits/F33463).
+Ces règles s’appliquent en France. D’après Service-Public.fr :
+
+- [DPE](https://www.service-public.fr/particuliers/vosdroits/F16096), fiche du 1er janvier 2026
+- [Audit énergétique](https://www.service-public.fr/particuliers/vosdroits/F37110), fiche du 14 septembre 2026
+- [Amiante](https://www.service-public.fr/particuliers/vosdroits/F742), fiche du 16 octobre 2026
+- [Plomb](https://www.service-public.fr/particuliers/vosdroits/F1142), fiche du 17 août 2026
+- [Gaz](https://www.service-public.fr/particuliers/vosdroits/F17337), fiche du 17 septembre 2026
+- [Électricité](https://www.service-public.fr/particuliers/vosdroits/F18692), fiche du 17 septembre 2026
+- [Risques](https://www.service-public.fr/particuliers/vosdroits/F12239), fiche du 28 septembre 2026
+- [Termites](https://www.service-public.fr/particuliers/vosdroits/F3150), fiche du 26 février 2026
+- [Assainissement](https://www.service-public.fr/particuliers/vosdroits/F31685), fiche du 26 février 2025
+- [Diagnostics en location](https://www.service-public.fr/particuliers/vosdroits/F33463), fiche du 20 février 2026
 `,
   },
 };
