@@ -1,7 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 
 import type { PendingRecordType } from './localRecords';
 import type { Database } from './openDatabase';
+import { matchRequest } from './pendingChangeQueries';
 import { pendingChanges } from './schema';
 
 interface EditedRecord {
@@ -30,17 +31,13 @@ export type LocalEdit = CreationOrDeletion | FieldsUpdate;
 /** Replaces each field's entry. The new one gets the next `sequence` and the first `baseValue`. */
 function enqueueFieldsUpdate(database: Database, searchId: string, update: FieldsUpdate): void {
   const { fields, baseValues, ...entry } = update;
+  const requestFilter = matchRequest({ ...entry, searchId });
+  // A request is rejected whole, so correcting one field must send the others again with it.
+  database.update(pendingChanges).set({ rejectionCode: null }).where(requestFilter).run();
+
   const replacedEntries = database
     .delete(pendingChanges)
-    .where(
-      and(
-        eq(pendingChanges.searchId, searchId),
-        eq(pendingChanges.recordType, entry.recordType),
-        eq(pendingChanges.recordId, entry.recordId),
-        eq(pendingChanges.operation, 'update'),
-        inArray(pendingChanges.field, Object.keys(fields)),
-      ),
-    )
+    .where(and(requestFilter, inArray(pendingChanges.field, Object.keys(fields))))
     .returning({ field: pendingChanges.field, baseValue: pendingChanges.baseValue })
     .all();
 

@@ -18,7 +18,7 @@ const { searchId, operation, recordType, recordId, visitId, sequence, rejectionC
   pendingChanges;
 const REQUEST_COLUMNS = { searchId, operation, recordType, recordId, visitId };
 
-function matchRequest(request: Omit<PendingRequest, 'visitId'>): SQL | undefined {
+export function matchRequest(request: Omit<PendingRequest, 'visitId'>): SQL | undefined {
   return and(
     eq(searchId, request.searchId),
     eq(operation, request.operation),

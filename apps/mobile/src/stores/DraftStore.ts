@@ -1,4 +1,8 @@
-import type { RatingsByCriterionId, VisitFields } from '@property-visit-notes/domain';
+import {
+  type RatingsByCriterionId,
+  VISIT_TEXT_FIELDS,
+  type VisitFields,
+} from '@property-visit-notes/domain';
 import { pick, pickBy } from 'es-toolkit';
 
 import type { ImportedPhoto, LocalPhoto, VisitDraft } from '../database/localRecords';
@@ -19,6 +23,13 @@ interface SavedRecords {
 
 function buildDraftDeletionWrite(visitId: string): LocalWrite {
   return { changes: { deletions: [{ recordType: 'draft', recordId: visitId }] } };
+}
+
+/** Returns `draftText` followed by what `savedText` adds to `baseText`, from which both started. */
+function rebaseText(draftText: string, baseText: string, savedText: string): string {
+  if (draftText === baseText) return savedText;
+  const addedText = savedText.startsWith(baseText) ? savedText.slice(baseText.length) : savedText;
+  return `${draftText}\n\n${addedText.trim()}`.trim();
 }
 
 export class DraftStore {
@@ -53,6 +64,25 @@ export class DraftStore {
 
   saveDraft(draft: VisitDraft): void {
     this.context.commitWrites([{ changes: { drafts: [draft] } }]);
+  }
+
+  /**
+   * Carries texts edited outside the editor into the visit's draft. Submitting the draft would
+   * otherwise erase them, because the server keeps no conflict between two edits of one session.
+   */
+  buildRebaseWrites(visitId: string, update: Partial<VisitFields>): LocalWrite[] {
+    const draft = this.byVisitId.get(visitId);
+    if (!draft) return [];
+
+    const values = { ...draft.values };
+    const baseValues = { ...draft.baseValues };
+    for (const field of VISIT_TEXT_FIELDS) {
+      const savedText = update[field];
+      if (savedText === undefined) continue;
+      values[field] = rebaseText(values[field], baseValues[field], savedText);
+      baseValues[field] = savedText;
+    }
+    return [{ changes: { drafts: [{ ...draft, values, baseValues }] } }];
   }
 
   discardDraft(visitId: string): void {

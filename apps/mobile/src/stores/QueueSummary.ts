@@ -58,7 +58,7 @@ export class QueueSummary {
       return;
     }
     for (const edit of edits) this.markPending(searchId, edit);
-    // An edit can replace a rejected entry, but never adds one.
+    // An edit queues its record's rejected entries again, and never rejects one.
     if (this.rejectedRequests.length > 0)
       this.rejectedRequests = listRejectedRequests(this.database);
   }

@@ -56,7 +56,9 @@ export class SearchStore {
     this.members = new MemberStore(context);
     this.priorities = new PriorityStore(context);
     this.criteria = new CriterionStore(context, this.priorities);
-    this.visits = new VisitStore(context);
+    this.visits = new VisitStore(context, (visitId, update) =>
+      this.drafts.buildRebaseWrites(visitId, update),
+    );
     this.ratings = new RatingStore(context);
     this.photos = new VisitPhotoStore(context);
     this.drafts = new DraftStore(context, this);

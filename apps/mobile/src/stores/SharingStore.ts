@@ -60,8 +60,9 @@ export class SharingStore {
 
     // A concurrent sync would report the search as removed, or store it again.
     return sync.runner.runBetweenSyncs(async () => {
-      const result = await this.syncClient.revokeMember(searchId, device.userId);
-      // A retry after a dropped response finds that the user has already left.
+      let result = await this.syncClient.revokeMember(searchId, device.userId);
+      // After a dropped response, a second request is refused because the user has already left.
+      if (!result.ok) result = await this.syncClient.revokeMember(searchId, device.userId);
       if (!result.ok && getRefusalCode(result.failure) !== 'membership_required') return result;
       notebook.writer.commitWrites(searchId, [
         { changes: { deletions: [{ recordType: 'search', recordId: searchId }] } },

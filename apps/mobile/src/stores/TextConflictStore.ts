@@ -40,12 +40,9 @@ export class TextConflictStore {
     const text = `${visit[field]}\n\n${conflict.text}`.trim();
     if (text.length > MAX_VISIT_TEXT_LENGTH) return 'tooLong';
 
-    const editWrites = visits.buildUpdateWrites(id, { [field]: text }, visit);
-    const editedVisit = editWrites[0]?.changes.visits?.[0] ?? visit;
-    this.notebook.writer.commitWrites(searchId, [
-      ...editWrites,
-      buildDismissalWrite(editedVisit, conflictId, field),
-    ]);
+    visits.updateVisit(id, { [field]: text });
+    const dismissalWrite = buildDismissalWrite(visits.requireVisit(id), conflictId, field);
+    this.notebook.writer.commitWrites(searchId, [dismissalWrite]);
     return 'added';
   }
 

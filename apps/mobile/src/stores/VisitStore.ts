@@ -22,7 +22,13 @@ export class VisitStore {
   /** The visits that have at least one text conflict. */
   readonly conflictedById = createShallowMap<Visit>();
 
-  constructor(private readonly context: SearchContext) {
+  constructor(
+    private readonly context: SearchContext,
+    private readonly buildDraftWrites: (
+      visitId: string,
+      update: Partial<VisitFields>,
+    ) => LocalWrite[],
+  ) {
     makeObservable(this, { all: cachedComputed });
   }
 
@@ -42,7 +48,10 @@ export class VisitStore {
   }
 
   updateVisit(visitId: string, update: Partial<VisitFields>): void {
-    this.context.commitWrites(this.buildUpdateWrites(visitId, update, this.requireVisit(visitId)));
+    this.context.commitWrites([
+      ...this.buildUpdateWrites(visitId, update, this.requireVisit(visitId)),
+      ...this.buildDraftWrites(visitId, update),
+    ]);
   }
 
   setChecklistItem(visitId: string, itemId: string, state: ChecklistState): void {
