@@ -1,3 +1,7 @@
-export default function TemporaryRoute(): null {
-  return null;
+import type { ReactNode } from 'react';
+
+import { AdviceScreen } from '../../screens/Advice/AdviceScreen';
+
+export default function AdviceRoute(): ReactNode {
+  return <AdviceScreen />;
 }
