@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 
 import { TabBarIcon } from '../../components/TabBarIcon';
 import { useStores } from '../../hooks/useStores';
+import { useDisplayNamePrompt } from '../../screens/SignIn/useDisplayNamePrompt';
 import { useTabScreenOptions } from '../../theme';
 
 function buildTabOptions(title: string, icon: LucideIcon): BottomTabNavigationOptions {
@@ -26,6 +27,7 @@ export default observer(function TabsLayout(): ReactNode {
   const { t } = useLingui();
   const { device } = useStores();
   const screenOptions = useTabScreenOptions();
+  useDisplayNamePrompt();
 
   // Redirect acts only while the tabs have the focus, so an invitation link still opens above them.
   if (device.needsWelcome) return <Redirect href="/sign-in" />;
