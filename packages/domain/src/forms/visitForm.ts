@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { getLatestVisitDate, type VisitFields, visitFieldsSchema } from '../entities/visit';
 import {
@@ -9,6 +9,12 @@ import {
 
 const { shape } = visitFieldsSchema;
 
+const LEADING_HOST_PATTERN = /^[^\s/:@?#]+\.[a-z]{2,}(?::\d+)?(?:[/?#]|$)/i;
+
+function addMissingScheme(url: string): string {
+  return LEADING_HOST_PATTERN.test(url) ? `https://${url}` : url;
+}
+
 const typedVisitSchema = visitFieldsSchema.extend({
   price: createTypedNumberSchema('amount', shape.price),
   areaM2: createTypedNumberSchema('area', shape.areaM2),
@@ -17,7 +23,11 @@ const typedVisitSchema = visitFieldsSchema.extend({
   bedrooms: createTypedNumberSchema('integer', shape.bedrooms),
   contactName: createOptionalTextSchema(shape.contactName),
   contactPhone: createOptionalTextSchema(shape.contactPhone),
-  listingUrl: createOptionalTextSchema(shape.listingUrl),
+  listingUrl: z
+    .string()
+    .trim()
+    .overwrite(addMissingScheme)
+    .pipe(createOptionalTextSchema(shape.listingUrl)),
   monthlyCharges: createTypedNumberSchema('amount', shape.monthlyCharges),
   annualPropertyTax: createTypedNumberSchema('amount', shape.annualPropertyTax),
   renovationCost: createTypedNumberSchema('amount', shape.renovationCost),

@@ -18,6 +18,10 @@ test.each([
   ['bedrooms', ' ', null],
   ['contactName', ' ', null],
   ['contactPhone', '06.39.98.12.34', '06.39.98.12.34'],
+  ['listingUrl', ' www.example.fr/annonce?id=4 ', 'https://www.example.fr/annonce?id=4'],
+  ['listingUrl', 'example.fr:8080', 'https://example.fr:8080'],
+  ['listingUrl', 'http://example.fr', 'http://example.fr'],
+  ['listingUrl', ' ', null],
   ['visitedAt', '2028-01-08T12:00:00.000Z', '2028-01-08T12:00:00.000Z'],
 ])('reads %s typed as %j', (field, text, expected) => {
   expect(schema.parse(buildVisitFormValues({ [field]: text }))[field]).toBe(expected);
@@ -45,6 +49,8 @@ test.each([
   ['contactName', 'too long', 'a'.repeat(61)],
   ['notes', 'too long', 'a'.repeat(10_001)],
   ['listingUrl', 'not HTTP or HTTPS', 'javascript:alert(1)'],
+  ['listingUrl', 'an email address', 'agent@example.fr'],
+  ['listingUrl', 'one word', 'agency'],
   ['monthlyCharges', 'negative', '-1'],
 ])('reports %s when it is %s', (field, _title, text) => {
   const { error } = schema.safeParse(buildVisitFormValues({ [field]: text }));

@@ -9,12 +9,13 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { Badge, Touchable } from '../../components';
-import type { LocalPhoto } from '../../database/localRecords';
+import { Badge, Icon, Touchable } from '../../components';
+import type { ImportedPhoto, LocalPhoto } from '../../database/localRecords';
 import { useSave } from '../../hooks/useSave';
 import { useStores } from '../../hooks/useStores';
+import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 
 const BADGES: Record<PhotoUploadState, { icon: LucideIcon; label: MessageDescriptor }> = {
   queued: { icon: Clock, label: msg({ message: 'Queued', context: 'photo upload' }) },
@@ -24,29 +25,47 @@ const BADGES: Record<PhotoUploadState, { icon: LucideIcon; label: MessageDescrip
 };
 
 interface PhotoUploadBadgeProps {
-  photo: LocalPhoto;
+  /** A draft's `ImportedPhoto` is queued until its visit is saved. */
+  photo: LocalPhoto | ImportedPhoto;
+  /** Shows an uploaded photo with an icon only, to leave a thumbnail visible. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing in local mode, or for another member's photo that has arrived. */
 export const PhotoUploadBadge = observer(function PhotoUploadBadge({
   photo,
+  isCompact = false,
   style,
 }: PhotoUploadBadgeProps): ReactNode {
+  const styles = useStyles();
   const { t } = useLingui();
   const { device, sync } = useStores();
   const save = useSave();
-  const { uploadState, createdBy } = photo;
-  if (!device.isSignedIn || (uploadState === 'done' && createdBy !== device.userId)) return null;
+  const savedPhoto = 'uploadState' in photo ? photo : null;
+  if (!device.isSignedIn) return null;
+  if (savedPhoto?.uploadState === 'done' && savedPhoto.createdBy !== device.userId) return null;
 
-  const { icon, label } = BADGES[uploadState];
-  if (uploadState !== 'failed') {
+  const { icon, label } = BADGES[savedPhoto?.uploadState ?? 'queued'];
+  if (isCompact && savedPhoto?.uploadState === 'done') {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={t(label)}
+        style={[styles.status, styles.iconBadge, style]}
+      >
+        <Icon icon={icon} size={13} color="onOverlay" />
+      </View>
+    );
+  }
+  if (savedPhoto?.uploadState !== 'failed') {
     return <Badge tone="overlay" icon={icon} label={t(label)} style={[styles.status, style]} />;
   }
   return (
     <Touchable
       aria-label={t`Upload failed. Retry`}
-      onPress={() => save(() => sync.photos.retryUpload(photo))}
+      onPress={() => save(() => sync.photos.retryUpload(savedPhoto))}
       style={[styles.retryButton, style]}
     >
       <Badge tone="error" icon={icon} label={t(label)} />
@@ -54,7 +73,8 @@ export const PhotoUploadBadge = observer(function PhotoUploadBadge({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  iconBadge: { padding: SPACING.xs, borderRadius: RADIUS.pill, backgroundColor: colors.overlay },
   status: { pointerEvents: 'none' },
   retryButton: { alignItems: 'flex-start', justifyContent: 'flex-end' },
-});
+}));

@@ -23,8 +23,14 @@ export interface PhotoAddition {
   dismissDenial: () => void;
 }
 
-/** Adds photos to `target` and reports each failure. Render a `PhotoAccessSheet` with the result. */
-export function usePhotoAddition(target: PhotoTarget): PhotoAddition {
+/**
+ * Adds photos to `target` and reports each failure. Render a `PhotoAccessSheet` with the result.
+ * `onAddingChange` is called with true before the picker opens, and with false after the last import.
+ */
+export function usePhotoAddition(
+  target: PhotoTarget,
+  onAddingChange?: (isAdding: boolean) => void,
+): PhotoAddition {
   const { t } = useLingui();
   const { photoImporter } = useStores();
   const showToast = useToast();
@@ -62,6 +68,7 @@ export function usePhotoAddition(target: PhotoTarget): PhotoAddition {
   }
 
   const { run, isPending } = useAsyncAction(async (signal, source: PhotoSource) => {
+    onAddingChange?.(true);
     try {
       const result = await photoImporter.addPhotos(target, source);
       if (!signal.aborted) reportResult(result, source);
@@ -69,6 +76,7 @@ export function usePhotoAddition(target: PhotoTarget): PhotoAddition {
       console.warn('Adding photos failed on the local database', error);
       reportFailures(['storageFull']);
     }
+    if (!signal.aborted) onAddingChange?.(false);
   });
 
   return {
