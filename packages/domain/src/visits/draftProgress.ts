@@ -10,8 +10,8 @@ interface DraftProgress {
 }
 
 export function computeDraftProgress(values: VisitFormValues, nowMs: number): DraftProgress {
-  return {
-    missingFields: REQUIRED_FIELDS.filter((field) => values[field].trim() === ''),
-    isValid: createVisitFormSchema(nowMs).safeParse(values).success,
-  };
+  const missingFields = REQUIRED_FIELDS.filter((field) => values[field].trim() === '');
+  const isValid =
+    missingFields.length === 0 && createVisitFormSchema(nowMs).safeParse(values).success;
+  return { missingFields, isValid };
 }

@@ -41,7 +41,7 @@ export const CriterionRow = observer(function CriterionRow({
               <Badge tone="warning" label={t({ message: 'New', context: 'criterion' })} />
             )}
           </Row>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" align="right" style={styles.weight}>
             {`${t(getWeightLabel(weight))} · ${weight}`}
           </Text>
         </Row>
@@ -78,11 +78,12 @@ const styles = StyleSheet.create({
   texts: {
     flex: 1,
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     rowGap: 0,
     paddingVertical: SPACING.sm,
   },
   nameGroup: { maxWidth: '100%' },
   name: { flexShrink: 1 },
+  // As wide as the longest label, so that a drag does not change how the row wraps.
+  weight: { flexGrow: 1, minWidth: 114 },
   mustHave: { alignSelf: 'flex-start', marginBottom: SPACING.md },
 });

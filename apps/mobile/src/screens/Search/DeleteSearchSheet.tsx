@@ -5,9 +5,8 @@ import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '../../components';
 import { useSave } from '../../hooks/useSave';
-import { useFormatters } from '../../i18n/formatters';
 import type { SearchStore } from '../../stores/SearchStore';
-import { useMemberName } from '../shared/useMemberName';
+import { useRelativeNames } from '../shared/useRelativeNames';
 
 interface DeleteSearchSheetProps {
   search: SearchStore;
@@ -22,15 +21,9 @@ export const DeleteSearchSheet = observer(function DeleteSearchSheet({
   ...sheetProps
 }: DeleteSearchSheetProps): ReactNode {
   const { t } = useLingui();
-  const { formatList } = useFormatters();
   const save = useSave();
-  const getMemberName = useMemberName(search);
   const { title } = search.record;
-  const relativeNames = formatList(
-    search.members.active
-      .filter(({ userId }) => userId !== search.ownProfile.id)
-      .map(({ userId }) => getMemberName(userId)),
-  );
+  const relativeNames = useRelativeNames(search);
 
   return (
     <ConfirmSheet

@@ -13,7 +13,8 @@ import {
 } from '../../components';
 import { useFormatters } from '../../i18n/formatters';
 import { GOAL_LABELS } from '../../i18n/labels';
-import { RADIUS, SPACING } from '../../theme';
+import { RADIUS } from '../../theme';
+import { SectionHeading } from '../shared/SectionHeading';
 import { CurrencyField } from './CurrencyField';
 import { LABELS_BY_GOAL } from './goalLabels';
 
@@ -65,10 +66,8 @@ export function SearchFormFields({ form }: { form: SchemaForm<SearchFormValues> 
         )}
       </form.AppField>
 
-      <View style={styles.optionalHeading}>
-        <Text role="heading" variant="heading">
-          {t`Optional details`}
-        </Text>
+      <View>
+        <SectionHeading title={t`Optional details`} />
         <Text variant="caption" color="textSecondary">
           {t(labels.explanation)}
         </Text>
@@ -109,5 +108,4 @@ export function SearchFormFields({ form }: { form: SchemaForm<SearchFormValues> 
 
 const styles = StyleSheet.create({
   illustration: { height: 132, borderRadius: RADIUS.card },
-  optionalHeading: { gap: 2, marginTop: SPACING.sm },
 });

@@ -9,6 +9,7 @@ import { Button, LargeTitle, Screen } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
+import { SyncBanner } from '../shared/SyncBanner';
 import { NextVisitBanner } from '../Visits/NextVisitBanner';
 import { useSyncRefreshControl } from '../Visits/useSyncRefreshControl';
 import { NoSearches } from './NoSearches';
@@ -26,6 +27,7 @@ export const SearchesScreen = observer(function SearchesScreen(): ReactNode {
     return (
       <Screen hasTopInset>
         <LargeTitle title={t`Searches`} />
+        <SyncBanner />
         <NoSearches onCreate={createSearch} onJoin={joinSearch} />
       </Screen>
     );
@@ -48,6 +50,7 @@ export const SearchesScreen = observer(function SearchesScreen(): ReactNode {
                 onPress={createSearch}
               />
             </LargeTitle>
+            <SyncBanner />
             <NextVisitBanner visits={searches.flatMap(({ visits }) => visits.all)} />
           </View>
         }

@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 import { EmptyState, Screen } from '../../components';
 import type { SearchStore } from '../../stores/SearchStore';
 import { AddVisitButton } from '../shared/AddVisitButton';
-import { DraftRow } from './DraftRow';
+import { SyncBanner } from '../shared/SyncBanner';
+import { DraftRows } from './DraftRows';
 import { getVisitCountLabel } from './getVisitCountLabel';
 
 export const NoVisits = observer(function NoVisits({ search }: { search: SearchStore }): ReactNode {
@@ -13,9 +14,8 @@ export const NoVisits = observer(function NoVisits({ search }: { search: SearchS
   const { goal } = search.record;
   return (
     <Screen>
-      {search.drafts.all.map((draft) => (
-        <DraftRow key={draft.visitId} search={search} draft={draft} />
-      ))}
+      <SyncBanner />
+      <DraftRows search={search} />
       <EmptyState
         title={t(getVisitCountLabel(goal, 0))}
         description={

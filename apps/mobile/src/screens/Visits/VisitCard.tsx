@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import {
   computeAreaShortfall,
@@ -18,6 +17,7 @@ import { MustHaveFlags } from '../shared/MustHaveFlags';
 import { ScoreEstimateLabel } from '../shared/ScoreEstimateLabel';
 import { useOpenVisit } from '../shared/useOpenVisit';
 import { VisitCover } from '../shared/VisitCover';
+import { getPhotoCountLabel } from '../SyncStatus/getPhotoCountLabel';
 import { OverBudgetBadge, ScoreCoverageBadge, StateBadges } from './VisitBadges';
 import type { VisitItemProps } from './VisitItemProps';
 
@@ -97,10 +97,7 @@ const CardCover = observer(function CardCover(props: VisitItemProps): ReactNode 
           <StateBadges visit={visit} tone="overlay" />
         </Row>
         {photoCount > 0 && (
-          <View
-            role="img"
-            aria-label={t`${plural(photoCount, { one: '# photo', other: '# photos' })}`}
-          >
+          <View role="img" aria-label={t(getPhotoCountLabel(photoCount))}>
             <Badge tone="overlay" icon={ImageIcon} label={String(photoCount)} />
           </View>
         )}

@@ -79,6 +79,8 @@ export const VisitList = observer(function VisitList({
         </EmptyState>
       }
       itemLayoutAnimation={REORDER_TRANSITION}
+      // Android's default detaches the off-screen cells that a transition moves into view.
+      removeClippedSubviews={false}
       windowSize={RENDER_WINDOW_SIZE}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"

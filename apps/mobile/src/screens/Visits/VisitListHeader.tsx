@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
 import { NoScoresNotice } from '../shared/NoScoresNotice';
 import { ProfilePicker } from '../shared/ProfilePicker';
-import { DraftRow } from './DraftRow';
+import { SyncBanner } from '../shared/SyncBanner';
+import { DraftRows } from './DraftRows';
 import { NextVisitBanner } from './NextVisitBanner';
 import { VisitToolbar, type VisitToolbarProps } from './VisitToolbar';
 
@@ -18,12 +19,11 @@ export const VisitListHeader = observer(function VisitListHeader(
     <View style={styles.header}>
       {matchCount === null && (
         <>
+          <SyncBanner />
           <ProfilePicker search={search} />
           <NoScoresNotice search={search} />
           <NextVisitBanner visits={search.visits.all} />
-          {search.drafts.all.map((draft) => (
-            <DraftRow key={draft.visitId} search={search} draft={draft} />
-          ))}
+          <DraftRows search={search} />
         </>
       )}
       <VisitToolbar {...props} />

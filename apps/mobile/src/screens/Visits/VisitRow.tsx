@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { isVisitEligible } from '@property-visit-notes/domain';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge, Row, Text } from '../../components';
 import { useNow } from '../../hooks/useNow';

@@ -31,12 +31,23 @@ const RENTAL_FIELD_LABELS = {
   price: msg({ message: 'rent', context: 'missing field' }),
 };
 
+/** Its own observer, because the editor saves a draft at each keystroke while the list is mounted. */
+export const DraftRows = observer(function DraftRows({
+  search,
+}: {
+  search: SearchStore;
+}): ReactNode {
+  return search.drafts.all.map((draft) => (
+    <DraftRow key={draft.visitId} search={search} draft={draft} />
+  ));
+});
+
 interface DraftRowProps {
   search: SearchStore;
   draft: VisitDraft;
 }
 
-export const DraftRow = observer(function DraftRow({ search, draft }: DraftRowProps): ReactNode {
+const DraftRow = observer(function DraftRow({ search, draft }: DraftRowProps): ReactNode {
   const { t } = useLingui();
   const navigation = useAppNavigation();
   const progressText = useProgressText(draft);

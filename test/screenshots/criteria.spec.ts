@@ -1,0 +1,61 @@
+import type { Page } from '@playwright/test';
+
+import type { Translator } from './support/createTranslator';
+import { defineScenes } from './support/defineScenes';
+import { pressButtons } from './support/pressButtons';
+
+const LYON = { scenario: 'family', path: '/searches/lyon?section=criteria' } as const;
+
+function openQuietMenu(page: Page, t: Translator) {
+  return pressButtons(page, t('Options for {name}', { name: t('Quiet', {}, 'criterion') }));
+}
+
+defineScenes('criteria', [
+  { name: 'list', ...LYON },
+  {
+    name: 'new-search',
+    scenario: 'empty',
+    path: '/searches/new',
+    steps: ({ page, t }) => pressButtons(page, t('Create search')),
+  },
+  { name: 'menu', ...LYON, steps: ({ page, t }) => openQuietMenu(page, t) },
+  ...Object.entries({
+    'must-have': 'Must-have',
+    reorder: 'Reorder',
+    delete: 'Delete criterion',
+  }).map(([name, menuItem]) => ({
+    name,
+    ...LYON,
+    steps: async ({ page, t }: { page: Page; t: Translator }) => {
+      await openQuietMenu(page, t);
+      await pressButtons(page, new RegExp(t(menuItem)));
+    },
+  })),
+  {
+    name: 'duplicate',
+    ...LYON,
+    steps: async ({ page, t }) => {
+      await pressButtons(page, t('Add a criterion'));
+      await page.getByLabel(t('Criterion name')).fill(t('Quiet', {}, 'criterion'));
+      await pressButtons(page, t('Add'));
+    },
+  },
+  {
+    name: 'zero-weights',
+    scenario: 'family',
+    path: '/searches/house?section=criteria',
+    steps: async ({ page }) => {
+      await page.getByRole('slider').first().waitFor();
+      for (const slider of await page.getByRole('slider').all()) {
+        await slider.click({ position: { x: 4, y: 22 } });
+      }
+    },
+  },
+  { name: 'long-text', scenario: 'long-text', path: '/searches/long?section=criteria' },
+  {
+    name: 'limit',
+    scenario: 'limits',
+    path: '/searches/limits?section=criteria',
+    steps: ({ page }) => page.getByText(/30 crit/).scrollIntoViewIfNeeded(),
+  },
+]);
