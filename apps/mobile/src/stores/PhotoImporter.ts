@@ -14,6 +14,14 @@ export type PhotoAdditionResult =
   | { status: 'picked'; addedCount: number; failures: PhotoAdditionFailure[] }
   | { status: 'cancelled' | 'denied' | 'failed' | 'limitReached' };
 
+export interface PhotoImportProgress {
+  /** Starts at 1. */
+  photoNumber: number;
+  photoCount: number;
+}
+
+type ProgressListener = (progress: PhotoImportProgress) => void;
+
 /** Takes photos from the camera or the gallery into a visit or a saved draft. */
 export class PhotoImporter {
   constructor(
@@ -25,7 +33,12 @@ export class PhotoImporter {
     private readonly notebook: NotebookStore,
   ) {}
 
-  async addPhotos(target: PhotoTarget, source: PhotoSource): Promise<PhotoAdditionResult> {
+  /** `onProgress` is called before each picked photo is imported. */
+  async addPhotos(
+    target: PhotoTarget,
+    source: PhotoSource,
+    onProgress?: ProgressListener,
+  ): Promise<PhotoAdditionResult> {
     const remainingCount = this.getRemainingCount(target);
     if (remainingCount <= 0) return { status: 'limitReached' };
 
@@ -36,7 +49,9 @@ export class PhotoImporter {
       : photoPicker.pickFromGallery(remainingCount));
     this.device.updateState({ pendingPhotoTarget: null });
 
-    return pickResult.status === 'picked' ? this.importPhotos(target, pickResult.uris) : pickResult;
+    return pickResult.status === 'picked'
+      ? this.importPhotos(target, pickResult.uris, onProgress)
+      : pickResult;
   }
 
   /** Adds the photos that were picked while Android had destroyed the app. */
@@ -48,10 +63,15 @@ export class PhotoImporter {
   }
 
   // One photo at a time: each is decoded at full size, and is safe as soon as it is imported.
-  private async importPhotos(target: PhotoTarget, uris: string[]): Promise<PhotoAdditionResult> {
+  private async importPhotos(
+    target: PhotoTarget,
+    uris: string[],
+    onProgress?: ProgressListener,
+  ): Promise<PhotoAdditionResult> {
     const pickedAt = this.services.clock.getTime();
     const failures: PhotoAdditionFailure[] = [];
     for (const [index, uri] of uris.entries()) {
+      onProgress?.({ photoNumber: index + 1, photoCount: uris.length });
       // Photos sort by takenAt, so adding the index keeps the order of the selection.
       const failure = await this.importPhoto(target, uri, new Date(pickedAt + index).toISOString());
       if (failure) failures.push(failure);
