@@ -44,7 +44,7 @@ export function StarRating({ label, value, onChange }: StarRatingProps): ReactNo
         <Text weight="semibold" style={styles.label}>
           {label}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" align="right" style={styles.valueLabel}>
           {t(getStarsLabel(value))}
         </Text>
       </Row>
@@ -75,6 +75,8 @@ export function StarRating({ label, value, onChange }: StarRatingProps): ReactNo
 
 const useStyles = createThemedStyles((colors) => ({
   label: { flex: 1 },
+  // As wide as the longest label, so that a tap does not change how the criterion's name wraps.
+  valueLabel: { minWidth: 76 },
   // The negative margin fits six touch targets in a card on a 320 pt screen.
   choices: {
     flexDirection: 'row',

@@ -11,7 +11,7 @@ export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { EnergyClassBadge } from './EnergyClassBadge';
 export { ErrorState } from './ErrorState';
-export { FieldError, FieldLabel } from './Field';
+export { Field, FieldError, FieldLabel } from './Field';
 export { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
 export { type SchemaForm, useSchemaForm } from './form/useSchemaForm';
 export { Icon } from './Icon';
