@@ -7,7 +7,10 @@ export function simulateStorageFailure(
   storage: PreviewOptions['storage'],
 ): void {
   if (storage === 'full') {
-    services.sqliteExecutor = new FailingSqliteExecutor(services.sqliteExecutor, true);
+    const executor = new FailingSqliteExecutor(services.sqliteExecutor);
+    services.sqliteExecutor = executor;
+    // Writes fail from the first tap, so that the app can open.
+    document.addEventListener('pointerdown', () => (executor.isDiskFull = true), { capture: true });
     services.photoFiles.importPhoto = async () => ({ ok: false, failure: 'storageFull' });
   }
   if (storage === 'unreadable') {
