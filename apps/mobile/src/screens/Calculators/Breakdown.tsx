@@ -52,6 +52,6 @@ function BreakdownRow({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  row: { flexWrap: 'wrap', alignItems: 'flex-start', rowGap: 0 },
+  row: { flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 0 },
   label: { flexGrow: 1, flexBasis: '45%' },
 });
