@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { failRequest } from './support/FaultyNetwork';
 import { startSyncServer } from './support/startSyncServer';
 import { SyncPhone } from './support/SyncPhone';
 
@@ -54,7 +55,7 @@ test('a starter article withdrawn by SQL leaves the phone, also after a restart'
 test('a fetched article is readable after an offline restart', async () => {
   await publishArticle('read-offline');
   const phone = await createRefreshedPhone();
-  phone.network.isOffline = true;
+  phone.network.defaultInterceptor = failRequest;
 
   await phone.launchApp();
   const result = await phone.stores.articles.refreshList();

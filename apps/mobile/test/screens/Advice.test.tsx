@@ -22,13 +22,14 @@ async function openArticle(bodyMarkdown: string) {
 }
 
 describe('the article list', () => {
-  test('acceptance check 11: the article list switches to English', async () => {
+  test('acceptance check 11: choosing English in Settings switches the article list', async () => {
     const phone = await createPhone({ languageCode: 'fr' });
-    await renderApp(phone, '/advice');
+    const { user } = await renderApp(phone, '/advice');
     expect(screen.getByText('Fixer son vrai budget')).toBeOnTheScreen();
 
-    await act(() => phone.stores.device.updateState({ locale: 'en' }));
-    await advanceTimers();
+    await user.press(screen.getByLabelText('Réglages'));
+    await user.press(screen.getByRole('radio', { name: 'English' }));
+    await user.press(screen.getByLabelText('Advice'));
 
     expect(screen.getByText('Set your real budget')).toBeOnTheScreen();
     expect(screen.queryByText('Fixer son vrai budget')).toBeNull();
@@ -135,5 +136,13 @@ describe('the reader', () => {
     expect(
       screen.getByRole('heading', { name: 'This article is not available' }),
     ).toBeOnTheScreen();
+  });
+
+  test('leads from a link to an unknown article back to the list', async () => {
+    const app = await renderApp(await createPhone(), '/articles/unknown');
+
+    await app.user.press(screen.getByRole('button', { name: 'Back to the advice' }));
+
+    expect(app.getPathname()).toBe('/advice');
   });
 });
