@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@property-visit-notes/protocol';
 import { and, eq, inArray, isNotNull, min, ne, or, sql, type SQL } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
 
 import type { Database } from './openDatabase';
 import { type PendingChange, pendingChanges } from './schema';
@@ -38,11 +39,13 @@ export function listPendingRequests(database: Database): PendingRequest[] {
 }
 
 export function listRejectedRequests(database: Database): RejectedRequest[] {
-  return database
-    .selectDistinct({ ...REQUEST_COLUMNS, rejectionCode: sql<ErrorCode>`${rejectionCode}` })
+  const rows = database
+    .select({ ...REQUEST_COLUMNS, rejectionCode: sql<ErrorCode>`${rejectionCode}` })
     .from(pendingChanges)
     .where(isNotNull(rejectionCode))
     .all();
+  // With DISTINCT, SQLite scans the whole queue instead of the index of rejected entries.
+  return uniqBy(rows, (row) => JSON.stringify(row));
 }
 
 export function listRequestEntries(

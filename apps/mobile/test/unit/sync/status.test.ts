@@ -121,6 +121,20 @@ test('a tap and a keystroke read no row of a long queue', async () => {
   expect(executeStatement.mock.results.flatMap(({ value }) => value)).toEqual([]);
 });
 
+test('a push scans the queue once, however many requests it sends', async () => {
+  const { services, sync, search } = await createSyncedSearch();
+  const { sqliteExecutor } = services;
+  range(5).forEach(() => search.visits.createVisit(buildVisitFields()));
+  const executeStatement = vi.spyOn(sqliteExecutor, 'executeStatement');
+
+  await sync.syncNow();
+
+  const queryPlans = executeStatement.mock.calls.map(([sql, parameters]) =>
+    sqliteExecutor.executeStatement(`explain query plan ${sql}`, parameters).join(),
+  );
+  expect(queryPlans.filter((plan) => plan.includes('SCAN pendingChanges'))).toHaveLength(1);
+});
+
 test.each([
   ['a push', 'owner'],
   ['a pull', 'relative'],
