@@ -17,14 +17,16 @@ function createListingSteps(listingText: string) {
   };
 }
 
-function typeAddress({ page, t }: Tools) {
-  return page.getByRole('textbox', { name: t('Address or name') }).fill('Rue Chevreul, Jean Macé');
+async function typeAddress({ page, t }: Tools) {
+  const addressField = page.getByRole('textbox', { name: t('Address or name') });
+  await addressField.click();
+  await addressField.fill('Rue Chevreul, Jean Macé');
 }
 
 defineScenes('editor', [
   { name: 'new', ...NEW_VISIT },
   {
-    name: 'errors',
+    name: 'photos',
     ...NEW_VISIT,
     steps: async ({ page, t }) => {
       await choosePhotos(
@@ -34,6 +36,12 @@ defineScenes('editor', [
         ),
       );
       await page.getByRole('button', { name: 'Photo 2' }).waitFor();
+    },
+  },
+  {
+    name: 'errors',
+    ...NEW_VISIT,
+    steps: async ({ page, t }) => {
       await typeAddress({ page, t });
       await page.getByRole('textbox', { name: t('Price') }).fill('315 000');
       await page.getByRole('textbox', { name: t('Area') }).fill('0');

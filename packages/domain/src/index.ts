@@ -22,3 +22,4 @@ export * from './permissions';
 export * from './scoring/ranking';
 export * from './scoring/score';
 export * from './visits';
+export * from './foldText';

@@ -15,9 +15,9 @@ import { Button, ListGroup, ProgressBar, Row, Screen, Text } from '../../compone
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSave } from '../../hooks/useSave';
 import type { SearchStore } from '../../stores/SearchStore';
-import { SPACING } from '../../theme';
 import { CHECKLIST_CATEGORY_LABELS } from '../shared/checklistLabels';
 import { ScreenHeader } from '../shared/ScreenHeader';
+import { SectionHeading } from '../shared/SectionHeading';
 import { VisitGuard } from '../shared/VisitGuard';
 import { VisitProgressHeader } from '../shared/VisitProgressHeader';
 import { ChecklistRow } from './ChecklistRow';
@@ -59,9 +59,7 @@ function VisitChecklist({ search, visit }: VisitChecklistProps): ReactNode {
       <ScreenHeader title={t`Checklist`} />
       {listChecklistCategories(visit.listingType).map(({ id, itemIds }) => (
         <Fragment key={id}>
-          <Text role="heading" variant="heading" style={styles.heading}>
-            {t(CHECKLIST_CATEGORY_LABELS[id])}
-          </Text>
+          <SectionHeading title={t(CHECKLIST_CATEGORY_LABELS[id])} />
           <ListGroup>
             {itemIds.map((itemId) => (
               <ChecklistRow
@@ -106,6 +104,5 @@ function ChecklistProgress({ search, visit }: VisitChecklistProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: SPACING.xs },
   progressBar: { flex: 1 },
 });

@@ -128,8 +128,14 @@ export class EditorSession {
     this.updateDraft({
       visitId: newVisitId,
       isNewVisit: true,
+      removedPhotoIds: [],
       changedStars: { ...this.initialRatings, ...this.workingCopy.changedStars },
     });
+  }
+
+  /** Such a draft remains when the app is killed while an untouched editor's picker is open. */
+  deleteUnchangedDraft(): void {
+    if (!this.hasChanges && this.search.drafts.byVisitId.has(this.visitId)) this.updateDraft({});
   }
 
   keepDraft(): void {

@@ -3,8 +3,7 @@ import { ENERGY_CLASSES, type EnergyClass } from '@property-visit-notes/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, Touchable } from '../../components';
-import { Field } from '../../components/Field';
+import { Field, Text, Touchable } from '../../components';
 import { ENERGY_CLASS_COLORS, RADIUS } from '../../theme';
 
 const TRACK_PADDING = 3;

@@ -51,6 +51,8 @@ export function useEditorSession(
 
   const [session] = useState(() => untracked(() => new EditorSession(search, loadDraft())));
 
+  useEffect(() => session.deleteUnchangedDraft(), [session]);
+
   useEffect(
     () =>
       when(

@@ -6,7 +6,7 @@ import { Row, Text } from '../../components';
 import { useTheme } from '../../theme';
 import type { PhotoAddition } from './usePhotoAddition';
 
-/** Renders nothing unless photos are being added. */
+/** Renders nothing unless photos are being imported. */
 export function PhotoAdditionProgress({
   photoAddition,
 }: {
@@ -14,12 +14,15 @@ export function PhotoAdditionProgress({
 }): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  if (!photoAddition.isAdding) return null;
+  if (!photoAddition.progress) return null;
 
+  const { photoNumber, photoCount } = photoAddition.progress;
   return (
     <Row>
       <ActivityIndicator aria-hidden color={colors.primary} />
-      <Text aria-live="polite" variant="caption" color="textSecondary">{t`Adding photos…`}</Text>
+      <Text aria-live="polite" variant="caption" color="textSecondary">
+        {photoCount > 1 ? t`Adding photo ${photoNumber} of ${photoCount}…` : t`Adding the photo…`}
+      </Text>
     </Row>
   );
 }

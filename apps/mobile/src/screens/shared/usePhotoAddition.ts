@@ -11,6 +11,7 @@ import { useStores } from '../../hooks/useStores';
 import type {
   PhotoAdditionFailure,
   PhotoAdditionResult,
+  PhotoImportProgress,
   PhotoSource,
 } from '../../stores/PhotoImporter';
 
@@ -18,6 +19,8 @@ export interface PhotoAddition {
   /** Does nothing while `isAdding`. */
   addPhotos: (source: PhotoSource) => void;
   isAdding: boolean;
+  /** Null until the picker has returned, and again after the last import. */
+  progress: PhotoImportProgress | null;
   /** The source whose permission was just refused, until `dismissDenial` is called. */
   deniedSource: PhotoSource | null;
   dismissDenial: () => void;
@@ -34,6 +37,7 @@ export function usePhotoAddition(
   const { t } = useLingui();
   const { photoImporter } = useStores();
   const showToast = useToast();
+  const [progress, setProgress] = useState<PhotoImportProgress | null>(null);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
   function describeFailure(failure: PhotoAdditionFailure, photoCount: number): string {
@@ -70,18 +74,20 @@ export function usePhotoAddition(
   const { run, isPending } = useAsyncAction(async (signal, source: PhotoSource) => {
     onAddingChange?.(true);
     try {
-      const result = await photoImporter.addPhotos(target, source);
+      const result = await photoImporter.addPhotos(target, source, setProgress);
       if (!signal.aborted) reportResult(result, source);
     } catch (error) {
       console.warn('Adding photos failed on the local database', error);
       reportFailures(['storageFull']);
     }
+    setProgress(null);
     if (!signal.aborted) onAddingChange?.(false);
   });
 
   return {
     addPhotos: run,
     isAdding: isPending,
+    progress,
     deniedSource,
     dismissDenial: () => setDeniedSource(null),
   };
