@@ -74,7 +74,7 @@ defineScenes('compare', [
   {
     name: 'tie-and-mixed-listings',
     ...EDGE_CASES,
-    height: 1700,
+    height: 2000,
     steps: async ({ page, t }) => {
       await page.getByRole('radio', { name: 'Alex' }).click();
       await addFourthVisit({ page, t });

@@ -47,6 +47,8 @@ export const ComparisonTable = observer(function ComparisonTable({
 
   return (
     <TableScrollView
+      // Resets the sideways offset, which a narrower table could not scroll back from.
+      key={layout.tableWidth}
       layout={layout}
       intro={
         <>

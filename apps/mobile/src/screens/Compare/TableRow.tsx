@@ -56,7 +56,7 @@ export function TableRow({
           </Text>
         ) : null}
       </PinnedView>
-      <View style={styles.row}>
+      <View style={styles.cells}>
         {cells.map((cell, index) => (
           <Cell
             key={cell.visit.id}
@@ -143,9 +143,10 @@ export function BestMark(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  cells: { flexDirection: 'row' },
   stackedRow: { paddingBottom: SPACING.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
-  label: { justifyContent: 'center', paddingHorizontal: SPACING.xs, paddingVertical: CELL_MARGIN },
+  label: { justifyContent: 'center', padding: SPACING.xs },
   stackedLabel: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -156,15 +157,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   text: { flexShrink: 1 },
   cell: {
-    minHeight: 38,
-    justifyContent: 'center',
-    gap: 2,
     margin: CELL_MARGIN,
     paddingVertical: 6,
     borderRadius: RADIUS.input,
   },
   bestCell: { backgroundColor: colors.primaryContainer },
-  value: { justifyContent: 'center' },
+  value: { minHeight: 24, justifyContent: 'center', paddingVertical: 1 },
   markPosition: { position: 'absolute', top: -CELL_MARGIN, right: -CELL_MARGIN },
   mark: { padding: 2, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
 }));

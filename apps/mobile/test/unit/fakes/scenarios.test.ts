@@ -38,29 +38,32 @@ test.each([
   expect(notebook.searches.map(({ record }) => record.id)).toEqual(searchIds);
 });
 
-describe.each(['local', 'family', 'long-text', 'limits'] as const)('the %s scenario', (name) => {
-  test.each(LOCALES)('holds only records that pass validation in %s', async (locale) => {
-    const { notebook } = await openScenario(name, locale);
+describe.each(['local', 'family', 'scoring-edge-cases', 'long-text', 'limits'] as const)(
+  'the %s scenario',
+  (name) => {
+    test.each(LOCALES)('holds only records that pass validation in %s', async (locale) => {
+      const { notebook } = await openScenario(name, locale);
 
-    const results = notebook.searches.flatMap(({ record, criteria, visits }) => [
-      searchFieldsSchema.safeParse(record),
-      criterionFieldsSchema.array().min(1).safeParse(criteria.all),
-      visitFieldsSchema.array().safeParse(visits.all),
-    ]);
+      const results = notebook.searches.flatMap(({ record, criteria, visits }) => [
+        searchFieldsSchema.safeParse(record),
+        criterionFieldsSchema.array().min(1).safeParse(criteria.all),
+        visitFieldsSchema.array().safeParse(visits.all),
+      ]);
 
-    expect(results.flatMap(({ error }) => error?.issues ?? [])).toEqual([]);
-  });
+      expect(results.flatMap(({ error }) => error?.issues ?? [])).toEqual([]);
+    });
 
-  test('stores exactly the files of its photos', async () => {
-    const { notebook, photoFiles } = await openScenario(name);
+    test('stores exactly the files of its photos', async () => {
+      const { notebook, photoFiles } = await openScenario(name);
 
-    const paths = notebook.searches.flatMap(({ photos }) =>
-      photos.all.map(({ localUri }) => localUri),
-    );
+      const paths = notebook.searches.flatMap(({ photos }) =>
+        photos.all.map(({ localUri }) => localUri),
+      );
 
-    expect(new Set(await photoFiles.listPaths())).toEqual(new Set(paths));
-  });
-});
+      expect(new Set(await photoFiles.listPaths())).toEqual(new Set(paths));
+    });
+  },
+);
 
 describe('the family scenario', () => {
   test('has nothing to pull at the first sync', async () => {

@@ -12,6 +12,10 @@ const ALEX_STARS_BY_VISIT_ID: Record<string, (number | null)[]> = {
 /** Three rentals and a sale. The user's weights are all 0, and Sam has weights but no rating. */
 export function buildScoringEdgeCasesSearch(context: SampleContext): SampleSearch {
   const rentalSearch = buildNantesSearch(context);
+  const sales = buildPornicSearch(context).visits.map((visit) => ({
+    ...visit,
+    listingType: 'sale' as const,
+  }));
   return {
     ...rentalSearch,
     owner: { userId: SAMPLE_USER_ID, displayName: 'Camille', weights: [0, 0, 0] },
@@ -19,7 +23,7 @@ export function buildScoringEdgeCasesSearch(context: SampleContext): SampleSearc
       { userId: 'alex', displayName: 'Alex', weights: [3, 3, 3] },
       { userId: 'sam', displayName: 'Sam', weights: [5, 1, 3] },
     ],
-    visits: [...rentalSearch.visits, ...buildPornicSearch(context).visits].map((visit) => ({
+    visits: [...rentalSearch.visits, ...sales].map((visit) => ({
       ...visit,
       starsByUserId: { alex: ALEX_STARS_BY_VISIT_ID[visit.id] ?? [] },
     })),
