@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,6 +15,8 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: LucideIcon;
   leading?: ReactNode;
+  /** Adds a chevron, for a chip that opens a list of choices. */
+  hasMenu?: boolean;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
 }
@@ -24,6 +27,7 @@ export function Chip({
   isSelected,
   icon,
   leading,
+  hasMenu = false,
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -42,6 +46,7 @@ export function Chip({
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {hasMenu && <Icon icon={ChevronDown} size={16} color={color} />}
       </View>
     </Touchable>
   );

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
-import { type ColorName, createThemedStyles, RADIUS, SHADOWS } from '../theme';
+import { type ColorName, createThemedStyles, RADIUS, SHADOWS, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { DISABLED_STYLE, Touchable } from './Touchable';
 
@@ -13,6 +13,7 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: 'plain' | 'overPhoto';
   color?: ColorName;
+  isLoading?: boolean;
   isDisabled?: boolean;
 }
 
@@ -22,19 +23,26 @@ export function IconButton({
   onPress,
   variant = 'plain',
   color = 'text',
+  isLoading = false,
   isDisabled = false,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const isOverPhoto = variant === 'overPhoto';
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={[styles.target, isDisabled && DISABLED_STYLE]}
     >
       <View style={isOverPhoto && styles.disc}>
-        <Icon icon={icon} size={isOverPhoto ? 20 : 22} color={color} />
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={colors[color]} />
+        ) : (
+          <Icon icon={icon} size={isOverPhoto ? 20 : 22} color={color} />
+        )}
       </View>
     </Touchable>
   );

@@ -15,6 +15,8 @@ export interface PhotoProps {
   /** Read by screen readers. Without it the photo is decorative. */
   label?: string;
   contentFit?: ImageContentFit;
+  /** Decodes every pixel rather than the displayed size, so that the photo is sharp when zoomed. */
+  isFullResolution?: boolean;
   placeholderIcon?: LucideIcon;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the photo. */
@@ -25,6 +27,7 @@ export function Photo({
   source,
   label = '',
   contentFit = 'cover',
+  isFullResolution = false,
   placeholderIcon = ImageIcon,
   style,
   children,
@@ -41,6 +44,7 @@ export function Photo({
           // The file is already on this phone; a disk cache would store it twice.
           cachePolicy="memory"
           contentFit={contentFit}
+          allowDownscaling={!isFullResolution}
           transition={FADE_DURATION_MS}
           accessible={label !== ''}
           accessibilityLabel={label}

@@ -1,6 +1,11 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
-import type { ListingType, SearchGoal, VisitStatus } from '@property-visit-notes/domain';
+import type {
+  ListingType,
+  SearchGoal,
+  VisitStatus,
+  VisitTextField,
+} from '@property-visit-notes/domain';
 import { invariant } from 'es-toolkit';
 
 export const GOAL_LABELS: Record<SearchGoal, MessageDescriptor> = {
@@ -20,6 +25,12 @@ export const VISIT_STATUS_LABELS: Record<VisitStatus, MessageDescriptor> = {
   offered: msg`Offer made`,
   rejected: msg`Ruled out`,
   unavailable: msg`No longer available`,
+};
+
+export const VISIT_TEXT_LABELS: Record<VisitTextField, MessageDescriptor> = {
+  pros: msg`Pros`,
+  cons: msg`Cons`,
+  notes: msg`Notes`,
 };
 
 const WEIGHT_LABELS = [

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,6 +14,7 @@ import { IconButton, MenuItem, MenuSheet, Touchable } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { SearchStore } from '../../stores/SearchStore';
 import { ScreenHeader } from '../shared/ScreenHeader';
+import { useSpreadsheetExport } from '../shared/useSpreadsheetExport';
 import { DeleteSearchSheet } from './DeleteSearchSheet';
 import { LeaveSearchSheet } from './LeaveSearchSheet';
 import { MemberSummary } from './MemberSummary';
@@ -25,6 +27,7 @@ export const SearchHeader = observer(function SearchHeader({
 }): ReactNode {
   const { t } = useLingui();
   const navigation = useAppNavigation();
+  const exportSpreadsheet = useSpreadsheetExport(search);
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | 'leave' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const openMembers = (): void => navigation.push(`/searches/${search.id}/members`);
@@ -49,6 +52,13 @@ export const SearchHeader = observer(function SearchHeader({
             icon={Pencil}
             label={t`Edit search`}
             onPress={() => navigation.push(`/searches/${search.id}/edit`)}
+          />
+        )}
+        {search.visits.byId.size > 0 && (
+          <MenuItem
+            icon={FileSpreadsheet}
+            label={t`Export as a spreadsheet`}
+            onPress={exportSpreadsheet}
           />
         )}
         {search.isOwner ? (

@@ -1,0 +1,77 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Visit } from '@property-visit-notes/domain';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Star from 'lucide-react-native/icons/star';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, MenuItem, MenuSheet, Row, TileButton } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { PhotoAccessSheet } from '../shared/PhotoAccessSheet';
+import { PhotoAdditionProgress } from '../shared/PhotoAdditionProgress';
+import { usePhotoAddition } from '../shared/usePhotoAddition';
+
+interface ActionBarProps {
+  visit: Visit;
+  onAddNote: () => void;
+  /** Called as the rating screen opens. */
+  onRate: () => void;
+}
+
+export function ActionBar({
+  visit: { id: visitId, searchId },
+  onAddNote,
+  onRate,
+}: ActionBarProps): ReactNode {
+  const { t } = useLingui();
+  const navigation = useAppNavigation();
+  const photoAddition = usePhotoAddition({ searchId, visitId, isDraft: false });
+  const [isPhotoMenuOpen, setIsPhotoMenuOpen] = useState(false);
+
+  function openRating(): void {
+    onRate();
+    navigation.push(`/searches/${searchId}/visits/${visitId}/rate`);
+  }
+
+  return (
+    <>
+      <PhotoAdditionProgress photoAddition={photoAddition} />
+      <Row>
+        <TileButton
+          icon={Camera}
+          label={t`Photo`}
+          isDisabled={photoAddition.isAdding}
+          onPress={() => setIsPhotoMenuOpen(true)}
+        />
+        <TileButton icon={NotebookPen} label={t`Note`} onPress={onAddNote} />
+        <Button
+          icon={Star}
+          label={t`Rate this visit`}
+          onPress={openRating}
+          style={styles.mainButton}
+        />
+      </Row>
+      <MenuSheet
+        isOpen={isPhotoMenuOpen}
+        onClose={() => setIsPhotoMenuOpen(false)}
+        title={t`Add a photo`}
+      >
+        <MenuItem
+          icon={Camera}
+          label={t`Take photo`}
+          onPress={() => photoAddition.addPhotos('camera')}
+        />
+        <MenuItem
+          icon={Images}
+          label={t`Choose from gallery`}
+          onPress={() => photoAddition.addPhotos('gallery')}
+        />
+      </MenuSheet>
+      <PhotoAccessSheet photoAddition={photoAddition} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ mainButton: { flex: 1 } });

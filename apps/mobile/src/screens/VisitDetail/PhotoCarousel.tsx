@@ -1,0 +1,100 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Visit } from '@property-visit-notes/domain';
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Badge, Touchable } from '../../components';
+import type { LocalPhoto } from '../../database/localRecords';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { createThemedStyles, SCREEN_MARGIN, SPACING } from '../../theme';
+import { PhotoPager } from '../shared/PhotoPager';
+import { PhotoUploadBadge } from '../shared/PhotoUploadBadge';
+import { usePhotoIndex } from '../shared/usePhotoIndex';
+import { VisitPhoto } from '../shared/VisitPhoto';
+
+/** How much of the carousel the rounded top of the content covers. */
+export const CONTENT_OVERLAP = SPACING.xl;
+const ASPECT_RATIO = 3 / 2;
+const MAX_PHOTO_HEIGHT = 360;
+const PLACEHOLDER_HEIGHT = 160;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+/** The height includes the status bar, which the carousel extends under. */
+export function useCarouselSize(hasPhotos: boolean): Size {
+  const insets = useSafeAreaInsets();
+  const width = useSafeAreaFrame().width - insets.left - insets.right;
+  const photoHeight = Math.min(Math.round(width / ASPECT_RATIO), MAX_PHOTO_HEIGHT);
+  return { width, height: insets.top + (hasPhotos ? photoHeight : PLACEHOLDER_HEIGHT) };
+}
+
+interface PhotoCarouselProps {
+  visit: Visit;
+  photos: LocalPhoto[];
+  size: Size;
+}
+
+export function PhotoCarousel({ visit, photos, size }: PhotoCarouselProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useLingui();
+  const navigation = useAppNavigation();
+  const topInset = useSafeAreaInsets().top;
+  const [shownIndex, setShownIndex] = usePhotoIndex(photos);
+  const shownPhoto = photos[shownIndex];
+  const photoCount = photos.length;
+
+  function renderPhoto(photo: LocalPhoto, index: number): ReactElement {
+    const photoNumber = index + 1;
+    return (
+      <Touchable
+        aria-label={t`Open photo ${photoNumber} of ${photoCount}`}
+        disabled={index !== shownIndex}
+        onPress={() =>
+          navigation.push(`/searches/${visit.searchId}/visits/${visit.id}/photos?index=${index}`)
+        }
+      >
+        <VisitPhoto photo={photo} style={size} />
+      </Touchable>
+    );
+  }
+
+  if (!shownPhoto) {
+    return (
+      <View style={[styles.frame, size, { paddingTop: topInset }]}>
+        <VisitPhoto photo={undefined} placeholderIcon={House} style={styles.placeholder} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.frame, size]}>
+      <PhotoPager
+        photos={photos}
+        index={shownIndex}
+        onIndexChange={setShownIndex}
+        size={size}
+        renderPhoto={renderPhoto}
+      />
+      <PhotoUploadBadge photo={shownPhoto} style={[styles.overlay, styles.uploadState]} />
+      {photoCount > 1 && (
+        <Badge
+          tone="overlay"
+          label={`${shownIndex + 1} / ${photoCount}`}
+          style={[styles.overlay, styles.counter]}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { backgroundColor: colors.primaryContainer },
+  placeholder: { flex: 1 },
+  overlay: { position: 'absolute', bottom: CONTENT_OVERLAP + SPACING.md },
+  uploadState: { left: SCREEN_MARGIN },
+  counter: { right: SCREEN_MARGIN, pointerEvents: 'none' },
+}));
