@@ -10,11 +10,15 @@ import { seedArticles } from './commands/articles';
 import type { CommandContext } from './commands/CommandContext';
 import { openDatabase } from './database/Database';
 import { migrateDatabase } from './database/migrateDatabase';
+import { prepareQueries } from './database/preparedQueries';
 import { RequestLogController, serializeError } from './logging';
 import { handleError, handleUnknownRoute } from './routes/handleError';
 import { registerRoutes } from './routes/registerRoutes';
 import type { RequestLimits, RouteOptions } from './routes/Routes';
 import { scheduleCleanup } from './scheduleCleanup';
+import type { Clock } from './services/Clock';
+import type { FileStorage } from './services/FileStorage';
+import type { Mailer } from './services/Mailer';
 import type { StoreUrls } from './templates/joinPage';
 import { MS_PER_HOUR, MS_PER_MINUTE } from './time';
 
@@ -34,8 +38,12 @@ const CONTENT_SECURITY_POLICY = {
   directives: { defaultSrc: ["'none'"], styleSrc: ["'unsafe-inline'"], frameAncestors: ["'none'"] },
 };
 
-export interface ServerOptions extends Omit<CommandContext, 'database' | 'logger'> {
+export interface ServerOptions {
   databaseUrl: string;
+  clock: Clock;
+  mailer: Mailer;
+  fileStorage: FileStorage;
+  signingSecret: string;
   getPublicUrl: RouteOptions['getPublicUrl'];
   storeUrls?: StoreUrls;
   /** The addresses whose `X-Forwarded-For` header gives the client's address. */
@@ -74,7 +82,12 @@ export async function buildServer({
   });
 
   const database = openDatabase(databaseUrl, server.log);
-  const context: CommandContext = { ...services, database, logger: server.log };
+  const context: CommandContext = {
+    ...services,
+    database,
+    preparedQueries: prepareQueries(database),
+    logger: server.log,
+  };
   server.addHook('onClose', () => database.$client.end());
   await migrateDatabase(database);
   await seedArticles(context, SEED_ARTICLES);

@@ -1,4 +1,5 @@
 import type { Database } from '../database/Database';
+import type { PreparedQueries } from '../database/preparedQueries';
 import type { Clock } from '../services/Clock';
 import type { FileStorage } from '../services/FileStorage';
 import type { Logger } from '../services/Logger';
@@ -6,6 +7,7 @@ import type { Mailer } from '../services/Mailer';
 
 export interface CommandContext {
   database: Database;
+  preparedQueries: PreparedQueries;
   clock: Clock;
   mailer: Mailer;
   fileStorage: FileStorage;

@@ -48,16 +48,10 @@ export async function authenticateSession(
   context: CommandContext,
   sessionToken: string,
 ): Promise<SessionContext> {
-  const [session] = await context.database
-    .select({ sessionId: sessions.id, userId: sessions.userId })
-    .from(tokenPairs)
-    .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
-    .where(
-      and(
-        eq(tokenPairs.sessionTokenHash, hashToken(sessionToken)),
-        gt(tokenPairs.sessionTokenExpiresAt, toIsoString(context.clock.getTime())),
-      ),
-    );
+  const [session] = await context.preparedQueries.selectSession({
+    sessionTokenHash: hashToken(sessionToken),
+    now: toIsoString(context.clock.getTime()),
+  });
   if (!session) throw new ApiError('unauthorized', 'the session token is unknown or expired');
   return { ...context, ...session };
 }

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Locale, SIGN_IN_CODE_LENGTH } from '@property-visit-notes/domain';
+import {
+  type Locale,
+  MAX_ATTEMPTS_PER_SIGN_IN_CODE,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+} from '@property-visit-notes/domain';
 import type { Session } from '@property-visit-notes/protocol';
 import { and, eq, gt, lt, not, sql } from 'drizzle-orm';
 
@@ -20,8 +25,6 @@ import { assertBelowRateLimit, type RateLimit } from './limits';
 import { createSession } from './sessions';
 
 const CODE_ALPHABET = '0123456789';
-const CODE_LIFETIME_MINUTES = 10;
-const MAX_ATTEMPTS_PER_CODE = 5;
 const HOURLY_CODE_LIMIT: RateLimit = { maxCount: 5, windowMs: MS_PER_HOUR };
 export const DAILY_CODE_LIMIT: RateLimit = { maxCount: 20, windowMs: MS_PER_DAY };
 
@@ -64,7 +67,7 @@ export async function sendSignInCode(
   try {
     await mailer.sendEmail({
       to: email,
-      ...renderSignInEmail(locale, code, CODE_LIFETIME_MINUTES),
+      ...renderSignInEmail(locale, code, SIGN_IN_CODE_LIFETIME_MINUTES),
     });
   } catch (error) {
     // An SMTP outage must not use up the email's limits. A code with attempts still counts, so
@@ -93,8 +96,11 @@ async function consumeCode(
       and(
         eq(signInCodes.emailHmac, emailHmac),
         not(signInCodes.isConsumed),
-        lt(signInCodes.attemptCount, MAX_ATTEMPTS_PER_CODE),
-        gt(signInCodes.createdAt, toIsoString(nowMs - CODE_LIFETIME_MINUTES * MS_PER_MINUTE)),
+        lt(signInCodes.attemptCount, MAX_ATTEMPTS_PER_SIGN_IN_CODE),
+        gt(
+          signInCodes.createdAt,
+          toIsoString(nowMs - SIGN_IN_CODE_LIFETIME_MINUTES * MS_PER_MINUTE),
+        ),
       ),
     )
     .returning();

@@ -1,7 +1,5 @@
 import type { RemoteChanges, SearchList } from '@property-visit-notes/protocol';
-import { and, eq } from 'drizzle-orm';
 
-import { memberships, searches } from '../database/schema';
 import {
   selectCriteria,
   selectMembers,
@@ -14,15 +12,13 @@ import {
 import type { UserContext } from './CommandContext';
 import { readSearch } from './searchAccess';
 
-export async function listSearches({ database, clock, userId }: UserContext): Promise<SearchList> {
-  const { id, ownerId, title, goal, syncTimestamp } = searches;
-  const memberSearches = await database
-    .select({ id, ownerId, title, goal, syncTimestamp })
-    .from(memberships)
-    .innerJoin(searches, eq(id, memberships.searchId))
-    .where(and(eq(memberships.userId, userId), memberships.isActive))
-    .orderBy(searches.createdAt, id);
-  return { serverTime: clock.getTime(), searches: memberSearches };
+export async function listSearches({
+  preparedQueries,
+  clock,
+  userId,
+}: UserContext): Promise<SearchList> {
+  const searches = await preparedQueries.selectMemberSearches({ userId });
+  return { serverTime: clock.getTime(), searches };
 }
 
 export function getChanges(

@@ -26,7 +26,7 @@ p { color: var(--textSecondary); font-size: 0.9375rem; text-wrap: balance; }
   background: var(--surface);
 }
 .code {
-  margin-bottom: 12px; color: var(--text); font-size: 2rem; font-weight: 600;
+  margin-bottom: 12px; color: var(--text); font-size: min(2rem, 8.5vw); font-weight: 600;
   letter-spacing: 0.1em; -webkit-user-select: all; user-select: all;
 }
 .store-links { display: flex; gap: 12px; margin-top: 8px; }

@@ -59,7 +59,7 @@ export class ApiClient {
 }
 
 /** One sign-in of one user. */
-export class TestUser extends ApiClient {
+class TestUser extends ApiClient {
   readonly id: string;
   readonly email: string;
   refreshToken: string;
