@@ -21,14 +21,14 @@ export function commitRemoteRecords(
   context: SyncContext,
   searchId: string,
   records: RemoteRecords,
-  sentEntries: readonly PendingChange[] = [],
+  sentEntries?: readonly PendingChange[],
 ): void {
   const { database } = context;
   if (hasSearchEntry(database, { searchId, operation: 'delete' })) return;
 
   const committedChanges = database.transaction(() => {
     // Cleared before the merge, so that a change which lost on the server loses here too.
-    deleteEntries(database, sentEntries);
+    if (sentEntries) deleteEntries(database, sentEntries);
     const changes = mergeRemoteRecords(context, searchId, records);
     storeChangesAndNotices(context, changes);
     if (records.syncTimestamp !== undefined) setSince(database, searchId, records.syncTimestamp);
