@@ -27,7 +27,7 @@ const CHARGES_LABEL = matchWords(
   /(?<!(?:hors|sans|avec|toutes|honoraires) )charges(?! (?:non )?(?:compr|incl|locataire|acquereur))/,
   /(?:service|maintenance|de|sur|pour) charge|charge(?= ?:| mensuelle| annuelle| de copro)/,
   /provisions?|quote[- ]part|budget previsionnel|frais de (?:copropriete|condo)/,
-  /(?:hoa|condo|strata|maintenance) (?:fees?|dues)|hoa/,
+  /(?:hoa|condo|strata|maintenance) (?:fees?|dues)|hoa|maintenance(?= ?:)/,
 );
 const OTHER_COST_LABEL = matchWords(
   'honoraires?|frais|commission|fees?|etat des lieux|dossier|redaction',
@@ -38,7 +38,7 @@ const OTHER_COST_LABEL = matchWords(
 );
 const FINANCING_LABEL = matchWords(
   'mensualites?|credit|pret|emprunt|apport|financement|financer|revenus?|rapport|rentabilite',
-  'mortgage|(?:re)?payments?|income|salary|z?estimate',
+  'mortgage|(?:re)?payments?|income|salary|earn(?:ings?)?|z?estimate|yield|value',
 );
 /** "prix au m2", "ancien prix", "loyer de reference majore", "actuellement loue". */
 const OTHER_PRICE_LABEL = matchWords(
@@ -46,6 +46,8 @@ const OTHER_PRICE_LABEL = matchWords(
   /(?:prix|loyer) (?:moyen|median|bas|haut|initial|actuel|estime|potentiel|de reference)/,
   /ancien prix|baisse de(?: prix de)?(?= $)|complement de loyer|(?:average|sold|original) price/,
   /(?<!je |particulier |vendue? |^)louee?s?|(?:currently|tenanted|let) at|was|reduced (?:by|from)|sold/,
+  /achiev(?:e|es|ing)|generat(?:e|es|ing)|producing|paying|rented|an offer of/,
+  /(?:potential|estimated|expected|current) rent(?:al)?|(?:de|se|le) louer|locati(?:f|ve) (?:estimee?|de)/,
 );
 
 const ROLES_BY_LABEL: CategoryPatterns<AmountRole> = [
@@ -62,6 +64,7 @@ const ROLES_BY_SUFFIX: CategoryPatterns<AmountRole> = [
   ['other', /^ (?:ttc )?(?:de |d')(?:honoraires|frais|travaux|caution|depot|taxe|apport|remise)/],
   ['other', /^ (?:deposit|ground rent)\b(?! ?:| ?[£$€])/],
   ['charges', /^(?: par mois| ?\/ ?mois)? (?:de |pour les )(?:charges?|provisions?|forfait)/],
+  ['charges', /^ charges?(?=$|[\n.,)])/],
   ['charges', /^\/mo hoa\b|^ service charge(?! ?:| ?£)/],
   ['netPrice', joinPatterns(/^ \(?/, FEES_EXCLUDED, /(?! de notaire| ?:? ?\d)/)],
   ['price', joinPatterns(/^ \(?/, FEES_INCLUDED)],
@@ -81,13 +84,16 @@ const OPTIONAL_EXTRA = matchAny(
   /(?:parking|garage|box|cave|stationnement).{0,40}(?:en sus|option|supplement|possible|extra)/,
   /^\W{0,3}(?:une? )?(?:parking|garage|box|cave)(?: ?:)? $/,
 );
+/** The start of a label that belongs to the previous amount: "50 € de charges, soit ". */
+const PREVIOUS_AMOUNT_SUFFIX = /^ (?:de )?(?:provisions? (?:sur|pour|de) )?charges?,? (?:soit|=)/;
 /** "entre 900 € et 1 300 €": both ends of an estimate. */
 const RANGE_START = /\b(?:entre|between)\s(?:[^a-z]{1,14}(?:euros?|eur)?\s?(?:et|and)\s)?$/;
 
 export function findAmountRole(mention: Mention, isRecurring: boolean): AmountRole {
   const { label, textBefore, textAfter } = mention;
   if (OPTIONAL_EXTRA.test(label) || RANGE_START.test(textBefore)) return 'other';
-  const costLabel = isRecurring ? label : label.replace(SALES_PHRASE, '');
+  const ownLabel = label.replace(PREVIOUS_AMOUNT_SUFFIX, '');
+  const costLabel = isRecurring ? ownLabel : ownLabel.replace(SALES_PHRASE, '');
   return (
     findCategory(textAfter, ROLES_BY_SUFFIX) ??
     findNearestCategory(costLabel, ROLES_BY_LABEL) ??

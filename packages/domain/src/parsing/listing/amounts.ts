@@ -5,7 +5,7 @@ import { type AmountRole, findAmountRole } from './amountRole';
 import { type CategoryPatterns, findCategory, findMentions, type Mention } from './mentions';
 import { captureGroup, joinPatterns, matchAny, matchWords, NUMBER, NUMBER_START } from './patterns';
 
-type Period = 'week' | 'month' | 'quarter' | 'year';
+type Period = 'week' | 'month' | 'quarter' | 'halfYear' | 'year';
 
 export interface Amount extends Mention {
   value: number;
@@ -13,7 +13,13 @@ export interface Amount extends Mention {
   period: Period | undefined;
 }
 
-const PERIODS_PER_YEAR: Record<Period, number> = { week: 52, month: 12, quarter: 4, year: 1 };
+const PERIODS_PER_YEAR: Record<Period, number> = {
+  week: 52,
+  month: 12,
+  quarter: 4,
+  halfYear: 2,
+  year: 1,
+};
 
 /** "paris 15 450 000 €": the 15 is a district. */
 const NOT_A_DISTRICT = /(?!(?<=(?:paris|marseille) )\d\d )/;
@@ -43,24 +49,27 @@ const AMOUNT = matchAny(
   ),
 );
 
+const HALF_YEAR = /semestre|semestriel(?:le)?s?|(?:six|6)[- ]month(?:s|ly)|half[- ]year(?:ly)?/;
 const PERIODS: CategoryPatterns<Period> = [
-  ['month', matchWords('mois|mensuel(?:le)?s?|month(?:ly)?|pcm|pm|mo')],
-  ['week', matchWords('semaine|week(?:ly)?|pw')],
+  ['halfYear', matchWords(HALF_YEAR)],
+  ['month', matchWords(/mois|mensuel(?:le)?s?|month(?:ly)?|p\.?c\.?m|p\/?m|mo/)],
+  ['week', matchWords(/semaine|week(?:ly)?|p\/?w/)],
   ['quarter', matchWords('trim(?:estre)?|trimestriel(?:le)?s?|quarter(?:ly)?')],
-  ['year', matchWords(/an|annee|annuel(?:le)?s?|year(?:ly)?|annum|annual(?:ly)?|p\.?a|yr/)],
+  ['year', matchWords(/an|annee|annuel(?:le)?s?|year(?:ly)?|annum|annual(?:ly)?|p[./]?a|yr/)],
 ];
 /** The word that may name a period after an amount: "/mois", " cc par mois", " pcm". */
 const PERIOD_SUFFIX = joinPatterns(
   /^(?: ?(?:cc|hc|ttc|environ|env\.|charges comprises|hors charges|de charges))?/,
   matchAny(
+    joinPatterns(/ (?:every |per )?/, HALF_YEAR),
     /\s?(?:\/|par |per |a |l') ?(?:calendar )?[a-z]{2,9}/,
-    / ?(?:pcm|pm|pw|p\.?a)\b/,
+    / ?(?:p\.?c\.?m|p[./]?[mwa])\b/,
     / \(?(?:mois|(?:mensuel|annuel|trimestriel)\w{0,3}|[a-z]{4,7}ly)\b/,
   ),
 );
 /** The words that may name a period in a label: "charges annuelles", not "regularisation annuelle". */
 const PERIOD_LABEL =
-  /(?<!(?:regularisation|regul\.?|revision) )(?:mensuel|annuel|trimestriel|annual)\w{0,3}|monthly|(?:\/|par |per ) ?\w{2,9}/;
+  /(?<!(?:regularisation|regul\.?|revision) )(?:mensuel|annuel|(?:tri|se)mestriel|annual)\w{0,3}|monthly|(?:\/|par |per ) ?\w{2,9}/;
 
 function findPeriod({ label, textAfter }: Mention): Period | undefined {
   const [suffixWords = ''] = PERIOD_SUFFIX.exec(textAfter) ?? [];

@@ -16,9 +16,11 @@ interface Area {
 const M2_PER_SQUARE_FOOT = 0.092903;
 const MIN_LIVING_AREA_M2 = 7;
 
-const SQUARE_METRES =
-  /m2|m 2\b|m(?:etres?)? carres?|sq\.? ?m(?:etres|eters)?\b|square met(?:re|er)s?/;
-const SQUARE_FEET = /sq\.? ?f(?:ee)?t|square f(?:ee|oo)t|ft2|pi2|pieds carres/;
+const SQUARE_METRES = matchAny(
+  /m2|m 2\b|m(?:etres?)? carres?|m(?= (?:habitable|(?:loi )?carrez))/,
+  /sq[./]? ?m(?:etres|eters|trs?)?\b|square met(?:re|er)s?/,
+);
+const SQUARE_FEET = /sq[./]? ?f(?:ee)?t|square f(?:ee|oo)t|ft2|pi2|pieds carres/;
 /** "81,4 m2", "1,076 sq. ft". */
 const AREA = joinPatterns(
   NUMBER_START,
@@ -28,11 +30,22 @@ const AREA = joinPatterns(
 );
 /** "45m250", from "45m²50". */
 const DECIMALS_AFTER_UNIT = /(\d) ?m2(\d\d)(?![ .']?\d)/g;
+/** "de 72, 5 m2", but not "paris 15, 45 m2". */
+const SPACED_DECIMALS = /((?:\bde|:) \d{2,3},) (\d{1,2} ?m2)/g;
+/** "surface (m2) : 72" */
+const UNIT_BEFORE_NUMBER = / ?(?:\(m2\)|en m2) ?:?\s?([\d.,]{0,6}\d)/g;
 /** In a house's listing, "un studio de 25 m2" is a part of the house. */
 const UNIT_OF_HOUSE = /\bun (?:\w{1,10} )?(?:appartement|studio|[tf]\d)\b/;
 
+function normalizeAreas(text: string): string {
+  return text
+    .replace(DECIMALS_AFTER_UNIT, '$1,$2 m2')
+    .replace(SPACED_DECIMALS, '$1$2')
+    .replace(UNIT_BEFORE_NUMBER, ' : $1 m2');
+}
+
 function findAreas(text: string): Area[] {
-  return findMentions(text.replace(DECIMALS_AFTER_UNIT, '$1,$2 m2'), AREA).flatMap((mention) => {
+  return findMentions(normalizeAreas(text), AREA).flatMap((mention) => {
     const { digits = '', squareFeet } = mention.groups;
     const isConverted = squareFeet !== undefined;
     // Square feet have no decimals, so "1,076" is read like an amount.

@@ -34,12 +34,16 @@ const ROLES_BY_SUFFIX: CategoryPatterns<AreaRole> = [
   ],
   // "7 m2 de balcon", "500 m2 plot"
   ['other', joinPatterns(/^/, APPROXIMATELY, /de |d'|of /, /(?!espace)/, PART)],
+  ['other', /^ (?:en|au) sous[- ]sol/],
   ['other', joinPatterns(/^ /, ENGLISH_PART, /(?! ?:| size| flat| \d)/)],
 ];
 
 const ROLES_BY_LABEL: CategoryPatterns<AreaRole> = [
   // "3 chambres 81 m2" and "rez-de-jardin 45 m2" are facts of a card, not the area of a part.
-  ['living', /\d ?(?:chambres?|bedrooms?)(?:\(s\))? $|rez[- ]de[- ]jardin/],
+  [
+    'living',
+    /\d ?(?:chambres?|bedrooms?|receptions?)(?:\(s\))? $|rez[- ]de[- ]jardin|maison\+terrain $/,
+  ],
   ['other', matchAny(PART, /\bdont\b|\+ $|\b(?:et|and|comprenant) (?:de )?$/)],
   ['living', matchAny(DWELLING, LIVING_AREA, matchWords(/[tf]\d|type \d|pieces?|home/))],
 ];

@@ -7,7 +7,7 @@ import {
   matchWords,
   NUMBER_START,
 } from './patterns';
-import { POSSIBILITY } from './vocabulary';
+import { POSSIBILITY, ROOM_ADJECTIVE } from './vocabulary';
 
 /** A number of rooms, bedrooms or bathrooms. */
 export interface Count extends Mention {
@@ -32,14 +32,10 @@ const NUMBER_WORDS = [
 
 const NOUN = joinPatterns(
   matchAny(
-    'pieces?|pces?|rooms|chambres?|chbres?|chb?s?|cac|bed(?:room)?(?:s|ed)?|bds?|br',
+    'pieces?|pces?|rooms|chambres?|chbres?|chb?s?|cac|suites?|bed(?:room)?(?:s|ed)?|bds?|br',
     /(?<=\d ?)p(?!\.[a-z])|bath(?:room)?s?|salles? de bains?/,
   ),
   /\b(?:\(s\))?/,
-);
-const ADJECTIVE = matchWords(
-  '(?:belle|grande|petite|jolie|vaste|spacieuse|vraie|superbe|lumineuse|agreable)s?|tres',
-  'double|single|large|spacious|generous|(?:good|well|generously)[- ](?:sized?|proportioned)',
 );
 const DIGITS = /\d{1,2}(?:[.,]5)?/;
 
@@ -48,7 +44,7 @@ const NUMBER_THEN_NOUN = joinPatterns(
   NUMBER_START,
   captureGroup('leadingNumber', matchAny(DIGITS, ...NUMBER_WORDS)),
   /[ -]?|(?<=(?:^|\n)\d{1,2})(?<!(?:etage|surface)\n\d{1,2})\n/,
-  `(?:${ADJECTIVE.source},? ){0,2}`,
+  captureGroup('adjectives', `(?:${ROOM_ADJECTIVE.source},? ){0,3}`),
   captureGroup('trailingNoun', NOUN),
 );
 /** "pieces : 3", "nombre de chambres\n2", "bedrooms\n×3", but not "chambre 12 m2". */
@@ -70,7 +66,8 @@ const RANGE_START =
   /(?:\b\d|deux|trois|quatre|two|three|four)(?: (?:a|ou|to|or) |[-/]| \/ )$|\bdu \w{1,6} au $/;
 const POSSIBILITY_SUFFIX = /^ (?:possibles?|potentielles?|a (?:creer|amenager))/;
 
-function parseCount(text: string): number {
+/** Parses digits or a word of `NUMBER_WORDS`. */
+export function parseCount(text: string): number {
   const wordIndex = NUMBER_WORDS.findIndex((words) => words.test(text));
   return wordIndex === -1 ? Number(text.replace(',', '.')) : wordIndex + 1;
 }

@@ -3,13 +3,14 @@ import { findMentions, type Mention } from './mentions';
 import { captureGroup, joinPatterns, matchAny, matchWords } from './patterns';
 
 const ENERGY_LABEL = matchWords(
-  'dpe|epc|peb|cecb',
+  'dpe|epc|peb|cecb|ber',
   /(?:classe|classement|etiquette|performance|consommation|bilan) (?:d')?(?:energie|energetique)/,
   /energy (?:efficiency |performance )?(?:rating|class|certificate)|energie(?= ?:)/,
 );
 /** What may stand before the letter: " : classe ", " rating - ", " (185 kwh/m2/an) ". */
 const FILLER = matchAny(
-  /[\s:=()"«»-]/,
+  /[\s:=()"'«»-]/,
+  matchWords('du (?:logement|bien)|excessive'),
   matchWords('en|classee?|categorie|note|lettre|est|de|rating|rated|band|grade|is|of|current'),
   /\b\d{2,3}\b(?: ?kwh[a-z2/.]{0,10})?/,
   // "dpe / ges : d / b" gives the energy class first.
@@ -19,7 +20,13 @@ const ENERGY_CLASS = joinPatterns(
   ENERGY_LABEL,
   `(?:${FILLER.source}){1,9}`,
   captureGroup('letter', /[a-g]/),
-  /(?![a-z']|-[a-z]{4})/,
+  /(?!'?[a-z]|-[a-z]{4})/,
+);
+/** "classe e au dpe" */
+const CLASS_BEFORE_LABEL = joinPatterns(
+  /\bclassee? /,
+  captureGroup('letter', /[a-g]/),
+  / (?:au|en) dpe/,
 );
 
 /** After "a", anything else is a sentence: "dpe a venir", "le dpe a ete realise". */
@@ -34,6 +41,9 @@ function isStatedClass({ groups, textAfter }: Mention): boolean {
 }
 
 export function findEnergyClass(text: string): EnergyClass | undefined {
-  const letter = findMentions(text, ENERGY_CLASS).find(isStatedClass)?.groups.letter;
+  const mention =
+    findMentions(text, ENERGY_CLASS).find(isStatedClass) ??
+    findMentions(text, CLASS_BEFORE_LABEL)[0];
+  const letter = mention?.groups.letter;
   return ENERGY_CLASSES.find((energyClass) => energyClass.toLowerCase() === letter);
 }

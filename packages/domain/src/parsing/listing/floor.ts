@@ -1,4 +1,5 @@
 import { findMentions, type Mention } from './mentions';
+import { ORDINAL, parseOrdinal } from './ordinals';
 import {
   captureGroup,
   FIELD_SEPARATOR,
@@ -10,21 +11,6 @@ import {
 import { ANNEX, findDwellingType } from './vocabulary';
 
 const GROUND_FLOOR = /rdc|rdj|rez[- ]de[- ](?:chaussee?|jardin)/;
-/** The index of each pattern is its floor. */
-const ORDINAL_WORDS = [
-  matchAny(GROUND_FLOOR, 'ground'),
-  'premier|first',
-  'deuxieme|second',
-  'troisieme|third',
-  'quatrieme|fourth',
-  'cinquieme|fifth',
-  'sixieme|sixth',
-  'septieme|seventh',
-  'huitieme|eighth',
-  'neuvieme|ninth',
-  'dixieme|tenth',
-].map((words) => matchWords(words));
-const ORDINAL = matchAny(/\d{1,3} ?(?:i?eme|i?ere?|em|e|°|st|nd|rd|th)/, ...ORDINAL_WORDS);
 
 /** "etage 2/5", "etage : 3", but not "a l'etage 3 chambres" or "etage : 3 chambres". */
 const FLOOR_FIELD = joinPatterns(
@@ -36,12 +22,12 @@ const FLOOR_FIELD = joinPatterns(
 /** "4eme etage", "au 6e et dernier etage", "au 3eme sans ascenseur", "second floor", "rdc". */
 const FLOOR_PHRASE = joinPatterns(
   NUMBER_START,
-  captureGroup('floor', matchAny(ORDINAL, /(?<=\bau )\d{1,2}/)),
+  captureGroup('floor', matchAny(ORDINAL, GROUND_FLOOR, 'ground', /(?<=\bau )\d{1,2}/)),
   matchAny(
-    /(?: (?:et|&) (?:avant[- ])?dernier)? ?(?:etage|etg)\b/,
+    /(?: (?:et|&) (?:avant[- ])?dernier)? ?(?:etage\b|etg\b|et\.|\/\d{1,2} etages)/,
     /(?: and top| \(top\))?[ -]floor\b/,
-    /(?<=\bau \w{2,9}) (?:(?:avec|sans|par) asc|et dernier|sur \d)/,
-    `(?<=${GROUND_FLOOR.source})`,
+    /(?<=\bau \w{2,9}) (?:(?:avec|sans|par) asc|et dernier|sur \d|d'un immeuble|d'une residence)/,
+    `(?<=${GROUND_FLOOR.source})\\b`,
   ),
 );
 
@@ -54,12 +40,15 @@ const OTHER_SUBJECT = matchAny(
   /lower $/,
 );
 /** "au rez-de-chaussee : une entree", "first floor landing": one level of a house. */
-const LEVEL_DESCRIPTION =
-  /^ ?:|^,?\s(?:une?|vous|on|\d chambres|entree|cuisine|sejour|salon)\b|^,? (?:landing|entrance|hall|are|is|there|you)\b/;
+const LEVEL_DESCRIPTION = matchAny(
+  /^ ?:/,
+  /^,?\s(?:une?|vous|on|\d chambres|entree|cuisine|sejour|salon)\b/,
+  /^,? (?:landing|entrance|hall|w\.?c|cloakroom|(?:bath|bed|shower )rooms?|extension)\b/,
+  /^,? (?:are|is|there|you|comprises|offers|has)\b/,
+);
 
 function parseFloor({ groups: { floor = '' } }: Mention): number {
-  const wordIndex = ORDINAL_WORDS.findIndex((words) => words.test(floor));
-  return wordIndex === -1 ? Number.parseInt(floor, 10) : wordIndex;
+  return floor === 'ground' || GROUND_FLOOR.test(floor) ? 0 : parseOrdinal(floor);
 }
 
 /** Returns the floor of an apartment. The floors that a house's listing names are its own levels. */

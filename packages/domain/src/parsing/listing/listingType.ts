@@ -15,7 +15,9 @@ const SALE_WORDS = matchAny(
   joinPatterns(matchWords('vente|achat'), TITLE_SUBJECT),
 );
 const RENT_WORDS = matchAny(
-  matchWords('a louer|propos\\w{1,3} (?:a la|en) location|je loue|to rent|to let|for rent'),
+  matchWords(
+    'a louer|propos\\w{1,3} (?:a la|en) location|[tf]\\d en location|je loue|to rent|to let|for rent',
+  ),
   joinPatterns(/(?<!(?:ideal|pour|en|la|de|une) )\b(?:location|loue)/, TITLE_SUBJECT),
 );
 const RENT_TERMS = /honoraires (?:a la )?charge (?:du )?locataire|depot de garantie/;

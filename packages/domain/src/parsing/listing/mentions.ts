@@ -5,12 +5,13 @@ const CONTEXT_LENGTH = 140;
 const MAX_MENTION_COUNT = 80;
 
 /** A full stop ends a sentence unless it abbreviates: "env. 50 m2", "ref. 123". */
-const SENTENCE_END = /(?<!\b(?:env|approx|ref|hab|surf|ch|incl|excl))[.!?;] |\n/;
+const SENTENCE_END = /(?<!\b(?:env|approx|ref|hab|surf|ch|incl|excl|copro|prov))[.!?;] |\n/;
 /** A line that names the value of the next line: "depot de garantie", but not "3 pieces". */
 const LABEL_LINE = /^(?:m2|[^\d.!]){1,45}$|:$/;
 
 /** One match of a pattern, with the words around it. */
 export interface Mention {
+  index: number;
   groups: Partial<Record<string, string>>;
   /** The words of the same sentence since the previous mention, or the label on the line above. */
   label: string;
@@ -36,6 +37,7 @@ export function findMentions(text: string, pattern: RegExp): Mention[] {
     const endIndex = match.index + match[0].length;
     const textBefore = text.slice(Math.max(match.index - CONTEXT_LENGTH, 0), match.index);
     mentions.push({
+      index: match.index,
       groups: match.groups ?? {},
       label: extractLabel(textBefore, match.index - previousEndIndex),
       textBefore,

@@ -3,6 +3,8 @@ import type { Amount } from './amounts';
 /** Above this value, an amount without a period is a sale price even if the text does not say so. */
 export const MAX_MONTHLY_RENT = 20_000;
 const MIN_SALE_PRICE = 5_000;
+/** An amount that starts before this index is in the title. */
+const TITLE_LENGTH = 80;
 
 function isPossibleSalePrice({ value, period, role }: Amount): boolean {
   const minValue = role === 'price' ? MIN_SALE_PRICE : MAX_MONTHLY_RENT;
@@ -22,7 +24,7 @@ export function findSalePrice(amounts: Amount[]): Amount | undefined {
       (role === 'price' || role === 'unlabelled') && value >= (netPrice?.value ?? 0),
   );
   const prominentPrice = prices.find(
-    ({ role, isAtLineStart }) => role === 'price' || isAtLineStart,
+    ({ role, isAtLineStart, index }) => role === 'price' || isAtLineStart || index < TITLE_LENGTH,
   );
   const privateSalePrice = netPrice && !hasAgencyFees(netPrice) ? netPrice : undefined;
   return prominentPrice ?? prices[0] ?? privateSalePrice;

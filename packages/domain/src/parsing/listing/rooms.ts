@@ -1,19 +1,23 @@
-import type { Count } from './counts';
+import { type Count, parseCount } from './counts';
 import { findMentions } from './mentions';
 import { captureGroup, joinPatterns, matchAny } from './patterns';
-import { ANNEX, findDwellingType, LEVEL, POSSIBILITY } from './vocabulary';
+import { ADDITIONAL, ANNEX, findDwellingType, LEVEL, POSSIBILITY } from './vocabulary';
 
 const ROOM_NOUN = /^(?:p|rooms)/;
 /** "2 pieces d'eau", "2 pieces supplementaires": some of the rooms. */
-const ROOM_QUALIFIER =
-  /^ (?:d'eau|a vivre|a usage|de (?:vie|reception|rangement|stockage)|supplementaire|amenageable|mansardee|annexe)/;
+const ROOM_QUALIFIER = matchAny(
+  /^ (?:d'eau|a vivre|a usage|de (?:vie|reception|rangement|stockage))/,
+  /^ (?:supplementaire|amenageable|mansardee|annexe)/,
+);
+/** "three piece bathroom suite": the English noun. */
+const SUITE_SUFFIX = /^ (?:[a-z-]{1,12} ){0,2}(?:suite|bath|shower|en-?suite)/;
 /** "a l'etage : 2 pieces", "dependance de 2 pieces". */
 const PARTIAL_LABEL = joinPatterns(matchAny(LEVEL, ANNEX), /(?: ?:| de| avec| comprenant) $/);
 
 /** "t3", "f2bis", "type 4", but neither "t2/t3" nor "t3-4". */
 const TYPE_CODE = joinPatterns(
-  /\b(?<!\d[/-])(?:[tf]|type [tf]? ?)/,
-  captureGroup('digits', /1[0-2]|[1-9]/),
+  /\b(?<!\d[/-])(?:[tf]|(?<=appartement )[tf] |type [tf]? ?)/,
+  captureGroup('number', /1[0-2]|[1-9]|deux|trois|quatre|cinq/),
   /(?:bis)?\b(?![/-][tf]?\d\b|[.,]\d\b)/,
 );
 /** "tram t3", "ref. f2", "du t2 au t4". */
@@ -21,8 +25,10 @@ const OTHER_CODE_LABEL =
   /\b(?:tram(?:way)?s?|lignes?|bus|ref|batiment|terminal|du|au)\W{1,3}$|^(?: et|,) $/;
 
 function isTotalRoomCount({ noun, groups, label, textAfter }: Count): boolean {
+  if (noun === 'piece' && SUITE_SUFFIX.test(textAfter)) return false;
   // "une piece" is nearly always an article and a noun: "une piece lumineuse".
   if (!ROOM_NOUN.test(noun) || groups.leadingNumber === 'une') return false;
+  if (ADDITIONAL.test(groups.adjectives ?? '')) return false;
   return !ROOM_QUALIFIER.test(textAfter) && !PARTIAL_LABEL.test(label);
 }
 
@@ -32,7 +38,7 @@ function findTypeCode(text: string): number | undefined {
   );
   if (typeCode === undefined) return undefined;
   const isAnnex = findDwellingType(text) === 'house' && /appartement|studio/.test(typeCode.label);
-  return isAnnex ? undefined : Number(typeCode.groups.digits);
+  return isAnnex ? undefined : parseCount(typeCode.groups.number ?? '');
 }
 
 export function findRooms(text: string, counts: Count[]): number | undefined {

@@ -18,9 +18,19 @@ const OTHER_LISTINGS_HEADING = new RegExp(
   'i',
 );
 /** Entries of a portal's menu, which say nothing of the listing: "House prices", "To rent". */
-const MENU_ENTRIES = /\bhouse prices\b|^(?:for sale\nto rent|a vendre\na louer)$/gm;
+const MENU_ENTRIES = new RegExp(
+  matchAny(
+    /\bhouse prices?\b/,
+    /^(?:for sale\nto rent|a vendre\na louer)$/,
+    /^(?:[a-z]{3,10} )?(?:property|properties|homes) (?:for sale|to rent|for rent)$/,
+  ),
+  'gm',
+);
 /** Two blocks of a page that were copied without their line break: "50 € / moisHonoraires". */
 const MISSING_LINE_BREAK = /([a-zà-ÿ]{2}|[A-Z]{2}|[€²).!]|\/\d{4})(?=[A-ZÉ][a-zà-ÿ]{2})/g;
+/** Two facts of a card that were copied without their separator: "2 beds1 bath". */
+const MISSING_SEPARATOR =
+  /\b((?:bed|bath)(?:room)?s?|receptions?|pieces?|chambres|area|r ?\+ ?\d,)(?=\d)/g;
 /** Bounded, because `normalize` takes quadratic time on a long run of combining marks. */
 const NON_ASCII_RUN = /[\u0080-\uffff]{1,64}/g;
 
@@ -57,5 +67,5 @@ export function normalizeText(text: string): string {
     .replace(/[·•●▪]/g, '|')
     .replaceAll('\u2044', '/')
     .toLowerCase();
-  return collapseWhitespace(plainText).replace(MENU_ENTRIES, '|');
+  return collapseWhitespace(plainText).replace(MENU_ENTRIES, '|').replace(MISSING_SEPARATOR, '$1 ');
 }

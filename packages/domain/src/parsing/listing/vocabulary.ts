@@ -2,7 +2,9 @@ import { joinPatterns, matchAny, matchWords } from './patterns';
 
 const HOUSE = matchWords(
   'maison(?:nette)?|villa|pavillon|longere|fermette|mas|bastide|chalet|manoir|demeure',
-  '(?:une|ancienne|de) ferme|echoppe|(?:town|farm)?house|cottage|bungalow|detached|terraced|(?:end of|mid)[- ]terrace',
+  '(?:une|ancienne|de) ferme|echoppe',
+  '(?:town|farm)?house|cottage|bungalow|detached|terraced|(?:end|end of|mid)[- ]terrace',
+  'bed(?:room)? (?:semi|terrace)|family home',
 );
 const STUDIO = matchWords('(?<!du )studio|studette');
 const APARTMENT = matchWords(
@@ -10,6 +12,18 @@ const APARTMENT = matchWords(
 );
 
 export const DWELLING = matchAny(HOUSE, STUDIO, APARTMENT);
+
+/** Marks rooms that come on top of those already named: "2 autres chambres". */
+export const ADDITIONAL = matchWords('autres?|supplementaires?|further|additional|other|more');
+
+/** May stand between a number and its noun: "trois belles chambres". */
+export const ROOM_ADJECTIVE = matchWords(
+  '(?:belle|grande|petite|jolie|vaste|spacieuse|vraie|superbe|lumineuse|agreable)s?|tres',
+  '(?:magnifique|confortable|charmante|immense|veritable)s?',
+  'double|single|large|small|spacious|generous|bright|excellent|en[- ]?suite',
+  '(?:good|great|well|generous(?:ly)?)[- ](?:sized?|proportioned|appointed)',
+  ADDITIONAL,
+);
 
 /** A space outside the living area. */
 export const ANNEX = matchWords(
@@ -20,7 +34,9 @@ export const ANNEX = matchWords(
 
 /** One level of a dwelling that is described level by level: "a l'etage", "upstairs". */
 export const LEVEL = matchWords(
-  'etage|rdc|rez|niveau|en haut|en bas|palier|floor|upstairs|downstairs|landing',
+  /etages?|rdc|rez|niveau|en haut|en bas|palier|combles|partie (?:basse|haute)|r ?\+ ?\d/,
+  /au (?:1er|premier|second|deuxieme|\d ?e(?:me)?)|au[- ]dessus/,
+  'floor|upstairs|downstairs|landing',
 );
 
 /** Ends a label that introduces what the dwelling could have: "possibilite de creer ". */
@@ -32,11 +48,18 @@ export const POSSIBILITY = joinPatterns(
   /[^,|)]{0,60}$/,
 );
 
-/** "2 bed flat": it outranks the name of a building, such as "albion house". */
-const ENGLISH_TITLE = joinPatterns(/\bbed(?:room)? (?:[a-z-]{1,14} ){0,2}?/, DWELLING);
-/** "au 1er etage d'une maison": the building that contains the dwelling. */
-const CONTAINING_HOUSE = joinPatterns(
-  /(?:etage|chaussee|floor) (?:d'une|dans une|of a) (?:\w{1,12} )?/,
+/** "2 bed flat", "top floor flat": it outranks the name of a building, such as "albion house". */
+const ENGLISH_TITLE = joinPatterns(
+  /\bbed(?:room|roomed)? (?:[a-z-]{1,14} ){0,2}?|\bfloor /,
+  DWELLING,
+);
+/** "au 1er etage d'une maison", "comme une maison": a house that is not the dwelling. */
+const OTHER_HOUSE = joinPatterns(
+  matchWords(
+    /(?:etage|chaussee|sein) d'une|floors? of (?:an?|this)/,
+    /dans une|(?:with)?in an?|comme une|esprit/,
+  ),
+  / (?:\w{1,12} ){0,2}/,
   HOUSE,
 );
 
@@ -44,7 +67,7 @@ type DwellingType = 'house' | 'studio' | 'apartment';
 
 /** Returns the type of the first dwelling named: a later one is an annex or a neighbour. */
 export function findDwellingType(text: string): DwellingType | undefined {
-  const subject = ENGLISH_TITLE.exec(text)?.[0] ?? text.replace(CONTAINING_HOUSE, '');
+  const subject = ENGLISH_TITLE.exec(text)?.[0] ?? text.replace(OTHER_HOUSE, '');
   const [noun] = DWELLING.exec(subject) ?? [];
   if (noun === undefined) return undefined;
   if (HOUSE.test(noun)) return 'house';

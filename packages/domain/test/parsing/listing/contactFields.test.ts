@@ -15,6 +15,7 @@ describe('contactPhone', () => {
 
   test.each([
     'SIRET 012 345 678 00012',
+    '06 39 98 12 3402 61 91 12 34',
     'Mandat n° 0123456789',
     'Publié le 01.02.2026 14:30',
     'Référence : 0639981234',

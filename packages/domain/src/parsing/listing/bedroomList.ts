@@ -1,0 +1,134 @@
+import { maxBy, sortBy } from 'es-toolkit';
+
+import { type Count, parseCount } from './counts';
+import { findMentions, type Mention } from './mentions';
+import { ORDINAL, parseOrdinal } from './ordinals';
+import { captureGroup, joinPatterns, matchAny } from './patterns';
+import { ADDITIONAL, LEVEL, POSSIBILITY, ROOM_ADJECTIVE } from './vocabulary';
+
+/** One or more bedrooms that a description names. */
+interface Entry extends Mention {
+  value: number;
+  /** True when `value` is a rank, as in "troisieme chambre", and not a quantity. */
+  isOrdinal?: boolean;
+}
+
+const ADJECTIVES = `(?:${ROOM_ADJECTIVE.source} ){0,2}`;
+/** "une deuxieme chambre", "bedroom two", "master bedroom", and the "chambre" of a list of rooms. */
+const SINGLE_BEDROOM = matchAny(
+  joinPatterns(
+    /\b/,
+    captureGroup('ordinal', ORDINAL),
+    ' ',
+    ADJECTIVES,
+    /(?:chambre|suite|bedroom)\b/,
+  ),
+  joinPatterns(
+    /(?<=\n|[,.:|-] )(?:chambre|bedroom) /,
+    captureGroup('number', /[1-9]|one|two|three|four|five|six/),
+    /\b(?![.,']\d| ?(?:m2?|x)\b| bath)/,
+  ),
+  captureGroup('mainBedroom', /\b(?:master|main|principal) bedroom|\bla chambre principale/),
+  joinPatterns(
+    /\b(?<=\n|[,:|-] |\bet (?:la )?|\ba )/,
+    ADJECTIVES,
+    /(?:chambre|suite parentale|bedroom)\b(?!\(s\))/,
+  ),
+);
+
+/** "4 chambres dont une suite", "3 chambres : une chambre sur rue": already counted. */
+const SUBSET_PREFIX = /\b(?:dont|including|parmi)\b[^,.;)\n]{0,60}$|chambres(?: ?: | \(| avec )$/;
+/** "un bureau ou une chambre" */
+const ALTERNATIVE_PREFIX = /\b(?:ou|or|faire|office de) (?:une |a )?$/;
+/** "deux autres chambres", "une chambre supplementaire" */
+const ADDITIONAL_ENTRY = joinPatterns(/^(?:\w{1,12} ){1,3}/, ADDITIONAL);
+/** "2 chambres en bas", "2 chambres a l'etage" */
+const LEVEL_SUFFIX = joinPatterns(/^ (?:au |a l'|en )?/, LEVEL);
+/** The other rooms of a description that goes from room to room. */
+const OTHER_ROOM = /\b(?:entree|sejour|salon|cuisine|piece de vie|hall|lounge|kitchen)\b/;
+const MAX_LIST_ITEM_LENGTH = 120;
+
+function parseSingleBedroom(mention: Mention): Entry {
+  const { ordinal, number, mainBedroom } = mention.groups;
+  if (ordinal !== undefined) return { ...mention, value: parseOrdinal(ordinal), isOrdinal: true };
+  if (number !== undefined) return { ...mention, value: parseCount(number), isOrdinal: true };
+  return { ...mention, value: 1, isOrdinal: mainBedroom !== undefined };
+}
+
+function isSubset({ textBefore, value }: Entry, previousEntries: Entry[]): boolean {
+  return SUBSET_PREFIX.test(textBefore) && previousEntries.some((entry) => entry.value > value);
+}
+
+function findEntries(text: string, counts: Count[]): Entry[] {
+  const singleBedrooms = findMentions(text, SINGLE_BEDROOM)
+    .filter(({ label }) => !POSSIBILITY.test(label))
+    .map(parseSingleBedroom);
+  return sortBy<Entry>([...counts, ...singleBedrooms], ['index'])
+    .filter(({ textBefore }) => !ALTERNATIVE_PREFIX.test(textBefore))
+    .filter((entry, index, entries) => !isSubset(entry, entries.slice(0, index)));
+}
+
+function sumEntries(entries: Entry[]): number {
+  return entries.reduce(
+    (total, { value, isOrdinal }) => (isOrdinal ? Math.max(total, value) : total + value),
+    0,
+  );
+}
+
+/** True when `entry` is on another level than `previous`, or is another item of the same list. */
+function isDistinct(text: string, previous: Entry, entry: Entry): boolean {
+  const textBetween = text.slice(previous.index, entry.index);
+  const isSameList = textBetween.length < MAX_LIST_ITEM_LENGTH && !/[.!]\s/.test(textBetween);
+  const isAdditional = entry.isOrdinal === true || ADDITIONAL_ENTRY.test(text.slice(entry.index));
+  return isAdditional || isSameList || LEVEL.test(textBetween);
+}
+
+/** True when `entry` comes before the description of the levels and of the other rooms. */
+function isIntroduction(text: string, { index, value, textBefore, textAfter }: Entry): boolean {
+  const isOnLevel = LEVEL.test(textBefore) || LEVEL_SUFFIX.test(textAfter);
+  return value > 1 && !isOnLevel && !OTHER_ROOM.test(text.slice(0, index));
+}
+
+/** Returns the count that two or more smaller entries add up to: "5 chambres", then 2 and 3. */
+function findSummary(entries: Entry[]): number | undefined {
+  const summary = maxBy(
+    entries.filter(({ isOrdinal }) => !isOrdinal),
+    ({ value }) => value,
+  );
+  if (summary === undefined || LEVEL.test(summary.label)) return undefined;
+  const details = entries.filter(({ value, isOrdinal }) => value < summary.value || isOrdinal);
+  return sumEntries(details) === summary.value ? summary.value : undefined;
+}
+
+/** Returns the sum of `entries` if they name distinct bedrooms and leave a living room. */
+function findEnumeratedTotal(
+  text: string,
+  entries: Entry[],
+  roomCount = Infinity,
+): number | undefined {
+  const total = sumEntries(entries);
+  const isEnumeration = entries.every((entry, index) => {
+    const previous = entries[index - 1];
+    return previous === undefined || isDistinct(text, previous, entry);
+  });
+  return isEnumeration && total < roomCount ? total : undefined;
+}
+
+/** Returns the number of bedrooms of a description that names them in one or several places. */
+export function findListedBedrooms(
+  text: string,
+  counts: Count[],
+  roomCount: number | undefined,
+): number | undefined {
+  const entries = findEntries(text, counts);
+  const [first, ...details] = entries;
+  if (first === undefined) return undefined;
+  if (details.length === 0) return first.isOrdinal ? undefined : first.value;
+
+  const summary = findSummary(entries);
+  if (summary !== undefined) return summary;
+  const isFirstLargest = details.every(({ value }) => value <= first.value);
+  if (isFirstLargest && isIntroduction(text, first)) return first.value;
+  const isRepetition = details.every(({ value }) => value === first.value);
+  return findEnumeratedTotal(text, entries, roomCount) ?? (isRepetition ? first.value : undefined);
+}
