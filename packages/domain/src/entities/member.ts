@@ -25,10 +25,13 @@ export const invitationCodeSchema = z
   .length(INVITATION_CODE_LENGTH)
   .regex(/^[A-Z0-9]+$/);
 
+// Matched by length, because a one-line field may drop the line break that follows the link.
+const INVITATION_LINK_PATTERN = new RegExp(`/join/([A-Z0-9]{${INVITATION_CODE_LENGTH}})`, 'i');
+
 /** Accepts a code, an invitation's link, or a whole message that contains the link. */
 export const pastedInvitationSchema = z
   .string()
-  .overwrite((text) => /\/join\/(\w+)/i.exec(text)?.[1] ?? text)
+  .overwrite((text) => INVITATION_LINK_PATTERN.exec(text)?.[1] ?? text)
   .pipe(invitationCodeSchema);
 
 /** Returns `code` in two halves, separated by a no-break space. */

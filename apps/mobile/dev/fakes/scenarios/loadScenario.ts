@@ -19,6 +19,7 @@ import {
 } from './sampleTypes';
 import { seedBackend } from './seedBackend';
 import { importSamplePhotos, storeSampleRecords } from './seedPhone';
+import { expireSession, seedSyncProblems } from './seedSyncProblems';
 
 const SCENARIOS = {
   'first-launch': { mode: 'unset', searchBuilders: [] },
@@ -32,6 +33,16 @@ const SCENARIOS = {
     searchBuilders: [buildLyonSearch, buildHouseSearch, buildAnnecySearch],
   },
   'scoring-edge-cases': { mode: 'account', searchBuilders: [buildScoringEdgeCasesSearch] },
+  'sync-problems': {
+    mode: 'account',
+    searchBuilders: [buildLyonSearch],
+    seedProblems: seedSyncProblems,
+  },
+  'expired-session': {
+    mode: 'account',
+    searchBuilders: [buildLyonSearch],
+    seedProblems: expireSession,
+  },
   'long-text': { mode: 'account', searchBuilders: [buildLongTextSearch] },
   limits: { mode: 'account', searchBuilders: [buildLimitsSearch] },
 } satisfies Record<string, Scenario>;
@@ -78,7 +89,7 @@ function hasSampleUser({ members }: SampleRecords): boolean {
 
 /** Fills an empty phone and an empty backend with matching data. Call it before opening the stores. */
 export async function loadScenario(name: ScenarioName, options: ScenarioOptions): Promise<void> {
-  const { mode, searchBuilders }: Scenario = SCENARIOS[name];
+  const { mode, searchBuilders, seedProblems }: Scenario = SCENARIOS[name];
   if (mode === 'unset') return;
 
   const { backend, services, locale, getIllustrationUri } = options;
@@ -100,4 +111,5 @@ export async function loadScenario(name: ScenarioName, options: ScenarioOptions)
 
   if (mode === 'account') await signInSampleUser(database, options);
   else updateDeviceState(database, { hasChosenLocalMode: true });
+  seedProblems?.({ ...createSampleContext(options), database, backend });
 }

@@ -1,4 +1,12 @@
-import type { DEFAULT_VISIT_FIELDS, SearchFields, VisitFields } from '@property-visit-notes/domain';
+import type {
+  Checklist,
+  DEFAULT_VISIT_FIELDS,
+  SearchFields,
+  VisitFields,
+} from '@property-visit-notes/domain';
+
+import type { Database } from '../../../src/database/openDatabase';
+import type { FakeBackend } from '../backend/FakeBackend';
 
 /** The JPEG files of `assets/illustrations`. */
 export const ILLUSTRATION_NAMES = [
@@ -33,6 +41,7 @@ export type SampleVisit = RequiredVisitFields &
     id: string;
     /** Defaults to the search's owner. */
     createdBy?: string;
+    checklist?: Checklist;
     /** One photo each, with the ids `<visit id>-1`, `<visit id>-2`… */
     illustrations: IllustrationName[];
     /** In the order of the search's criteria. */
@@ -54,10 +63,17 @@ export interface SampleSearch extends Omit<SearchFields, 'currency'> {
   invitations?: SampleInvitation[];
 }
 
+export interface ProblemContext extends SampleContext {
+  database: Database;
+  backend: FakeBackend;
+}
+
 export interface Scenario {
   /** In `account` mode the phone is signed in as `SAMPLE_USER_ID`. */
   mode: 'unset' | 'local' | 'account';
   searchBuilders: ((context: SampleContext) => SampleSearch)[];
+  /** Runs last, on the seeded phone and backend. */
+  seedProblems?: (context: ProblemContext) => void;
 }
 
 /** The user of the phone, in local mode too. */

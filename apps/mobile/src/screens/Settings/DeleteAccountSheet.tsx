@@ -4,12 +4,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
-import { ConfirmSheet, ListGroup, ListRow, LoadingState, Text, useToast } from '../../components';
+import { ConfirmSheet, ListGroup, ListRow, Text, useToast } from '../../components';
 import { useRequest } from '../../hooks/useRequest';
 import { useStores } from '../../hooks/useStores';
 import type { SearchStore } from '../../stores/SearchStore';
 import { describeFailure } from '../shared/describeFailure';
 import { useRelativeNames } from '../shared/useRelativeNames';
+import { ActionProgress } from './ActionProgress';
 
 interface DeleteAccountSheetProps {
   isOpen: boolean;
@@ -37,7 +38,7 @@ export const DeleteAccountSheet = observer(function DeleteAccountSheet(
 
   return (
     <>
-      {deletion.isPending && <LoadingState label={t`Deleting your account…`} />}
+      {deletion.isPending && <ActionProgress label={t`Deleting your account…`} />}
       <ConfirmSheet
         {...sheetProps}
         icon={Trash}

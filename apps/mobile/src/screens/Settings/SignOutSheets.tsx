@@ -5,12 +5,13 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 
-import { ConfirmSheet, LoadingState } from '../../components';
+import { ConfirmSheet } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStores } from '../../hooks/useStores';
 import { useFormatters } from '../../i18n/formatters';
 import type { UnsentCounts } from '../../stores/AccountStore';
 import { getPhotoCountLabel } from '../SyncStatus/getPhotoCountLabel';
+import { ActionProgress } from './ActionProgress';
 
 interface SignOutSheetsProps {
   isOpen: boolean;
@@ -42,7 +43,7 @@ export function SignOutSheets(sheetProps: SignOutSheetsProps): ReactNode {
 
   return (
     <>
-      {signOut.isPending && <LoadingState label={t`Sending your last changes…`} />}
+      {signOut.isPending && <ActionProgress label={t`Sending your last changes…`} />}
       <ConfirmSheet
         {...sheetProps}
         icon={LogOut}

@@ -12,7 +12,6 @@ import { ConflictedVisits } from './ConflictedVisits';
 import { FailedPhotos } from './FailedPhotos';
 import { PendingChanges } from './PendingChanges';
 import { RejectedChanges } from './RejectedChanges';
-import { RemovalNotices } from './RemovalNotices';
 import { SyncSummaryCard } from './SyncSummaryCard';
 import { useSyncNow } from './useSyncNow';
 
@@ -58,7 +57,6 @@ export const SyncStatusScreen = observer(function SyncStatusScreen(): ReactNode 
       <ConflictedVisits />
       <FailedPhotos />
       <PendingChanges />
-      <RemovalNotices />
     </Screen>
   );
 });

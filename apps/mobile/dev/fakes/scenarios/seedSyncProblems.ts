@@ -1,0 +1,68 @@
+import { eq } from 'drizzle-orm';
+
+import { notices, pendingChanges, photos, visits } from '../../../src/database/schema';
+import { type ProblemContext, SAMPLE_USER_ID } from './sampleTypes';
+
+export function expireSession({ backend }: ProblemContext): void {
+  backend.accounts.endUserSessions(SAMPLE_USER_ID);
+}
+
+/** Adds to the search `lyon` each kind of problem that the Sync status screen lists. */
+export function seedSyncProblems(context: ProblemContext): void {
+  const { database, selectText } = context;
+  const text = selectText(
+    'The agent says the roof was redone in 2021.',
+    'D’après l’agent, la toiture a été refaite en 2021.',
+  );
+  database
+    .update(visits)
+    .set({ textConflicts: [{ id: 'conflict', field: 'notes', text, authorId: 'alex' }] })
+    .where(eq(visits.id, 'austerlitz'))
+    .run();
+  database
+    .update(photos)
+    .set({ uploadState: 'failed', remoteKey: null })
+    .where(eq(photos.visitId, 'bonnand'))
+    .run();
+  seedRejections(context);
+  seedNotices(context);
+}
+
+function seedRejections({ database }: ProblemContext): void {
+  database
+    .insert(pendingChanges)
+    .values({
+      searchId: 'lyon',
+      operation: 'create',
+      recordType: 'criterion',
+      recordId: 'shops',
+      rejectionCode: 'limit_exceeded',
+    })
+    .run();
+}
+
+function seedNotices({ database, selectText }: ProblemContext): void {
+  const addressLabel = 'Rue Paul-Bert, Part-Dieu';
+  const text = selectText(
+    'Ask for the last three service charge statements.',
+    'Demander les trois derniers relevés de charges.',
+  );
+  database
+    .insert(notices)
+    .values([
+      {
+        kind: 'visitRemoved',
+        searchTitle: selectText('Our flat in Lyon', 'Notre appartement à Lyon'),
+        addressLabel,
+        unsentTexts: [{ addressLabel, field: 'notes', text }],
+        unsentPhotoCount: 2,
+      },
+      {
+        kind: 'searchRemoved',
+        searchTitle: selectText('Paul’s studio', 'Le studio de Paul'),
+        unsentTexts: [],
+        unsentPhotoCount: 0,
+      },
+    ])
+    .run();
+}

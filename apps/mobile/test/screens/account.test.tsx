@@ -1,0 +1,224 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { FAKE_SIGN_IN_CODE } from '../../dev/fakes/backend/FakeAccounts';
+import { createPhone } from '../support/createPhone';
+import { buildDraft, buildSearchFields } from '../support/factories';
+import { pressButtons, pressControl } from '../support/pressControl';
+import { advanceTimers, renderApp, restartApp } from '../support/renderApp';
+import {
+  createSharedSearch,
+  createUnsharedSearch,
+  enterText,
+  requestSignInCode,
+  signInAsNewUser,
+} from '../support/sharing';
+
+async function openWelcome() {
+  const phone = await createPhone({ isFirstLaunch: true });
+  return { phone, app: await renderApp(phone) };
+}
+
+describe('Sign-in', () => {
+  test('continues without an account to Searches, with no way back', async () => {
+    await openWelcome();
+
+    await pressButtons('Continue without an account');
+
+    expect(screen.getByText('Create your first search')).toBeOnTheScreen();
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  test('leads a new account through the code and the name to Searches', async () => {
+    const { phone, app } = await openWelcome();
+
+    await signInAsNewUser();
+
+    expect(app.getPathname()).toBe('/');
+    expect(phone.stores.account.profile?.displayName).toBe('Dominique');
+  });
+
+  test('submits a pasted code that contains spaces', async () => {
+    const { phone } = await openWelcome();
+    await requestSignInCode();
+    phone.services.clipboard.text = ' 123 456\n';
+
+    await pressButtons('Paste the code');
+
+    expect(phone.stores.device.isSignedIn).toBe(true);
+  });
+
+  test.each([
+    [1, 'Sign-in failed'],
+    [5, 'Too many attempts'],
+  ])('after %i wrong codes, says "%s"', async (attemptCount, expectedMessage) => {
+    await openWelcome();
+    await requestSignInCode();
+
+    for (let index = 0; index < attemptCount; index++)
+      await enterText('Sign-in code', `00000${index}`);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('sends a new code once the first has expired', async () => {
+    const { phone } = await openWelcome();
+    await requestSignInCode();
+    phone.clock.advanceMs(11 * 60_000);
+    await advanceTimers(1000);
+
+    await pressButtons('Send a new code');
+    await enterText('Sign-in code', FAKE_SIGN_IN_CODE);
+
+    expect(phone.stores.device.isSignedIn).toBe(true);
+  });
+
+  test('keeps the email when the user goes back to correct it', async () => {
+    await openWelcome();
+    await requestSignInCode('dominiqeu@example.com');
+
+    await pressButtons('Change email');
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('dominiqeu@example.com');
+  });
+
+  test('offers a retry when the server is unreachable', async () => {
+    const { phone } = await openWelcome();
+    phone.backend.isReachable = false;
+    await requestSignInCode();
+    expect(screen.getByText('Can’t reach the server')).toBeOnTheScreen();
+
+    phone.backend.isReachable = true;
+    await pressButtons('Try again');
+
+    expect(screen.getByLabelText('Sign-in code')).toBeOnTheScreen();
+  });
+
+  test('asks for the name again when the app was killed before it was given', async () => {
+    const { phone } = await openWelcome();
+    await requestSignInCode();
+    await enterText('Sign-in code', FAKE_SIGN_IN_CODE);
+
+    await restartApp(phone);
+
+    expect(screen.getByLabelText('Your name')).toBeOnTheScreen();
+  });
+
+  test('says first that the local searches will move into the account', async () => {
+    const phone = await createPhone();
+    phone.stores.notebook.createSearch(buildSearchFields(), []);
+    await renderApp(phone, '/settings');
+
+    await pressButtons('Sign in');
+
+    expect(
+      screen.getByText(/The search on this phone will move into your account/),
+    ).toBeOnTheScreen();
+  });
+
+  test('sends the waiting changes after signing in again', async () => {
+    const { camille, search } = await createUnsharedSearch();
+    camille.backend.accounts.endUserSessions('camille');
+    search.updateSearch({ city: 'Lyon' });
+    const app = await renderApp(camille);
+
+    await pressButtons('Sign in again to keep syncing', 'Email me a code');
+    await enterText('Sign-in code', FAKE_SIGN_IN_CODE);
+
+    expect(app.getPathname()).toBe('/');
+    expect(camille.stores.sync.status).toBe('synced');
+  });
+
+  test('signs an expired account out before someone else signs in', async () => {
+    const { camille } = await createUnsharedSearch();
+    camille.backend.accounts.endUserSessions('camille');
+    await renderApp(camille);
+
+    await pressButtons(
+      'Sign in again to keep syncing',
+      'Sign in as someone else',
+      'Sync and sign out',
+    );
+    await signInAsNewUser();
+
+    expect(screen.getByText('Create your first search')).toBeOnTheScreen();
+  });
+});
+
+describe('Settings', () => {
+  test('changes the appearance', async () => {
+    const phone = await createPhone();
+    await renderApp(phone, '/settings');
+
+    await pressButtons(/Appearance/);
+    await pressControl('radio', 'Dark');
+
+    expect(phone.stores.device.appearance).toBe('dark');
+  });
+
+  test('changes the display name', async () => {
+    await renderApp(await createPhone({ signedInAs: 'Camille' }), '/settings');
+
+    await pressButtons('Change my name');
+    await enterText('Your name', 'Cam');
+    await pressButtons('Save');
+
+    expect(screen.getByText('Cam')).toBeOnTheScreen();
+  });
+
+  test('"Sync now" receives a relative’s change', async () => {
+    const { camille, alex, alexSearch, search, visitId } = await createSharedSearch();
+    await renderApp(camille, '/settings');
+    alexSearch.visits.updateVisit(visitId, { rooms: 4 });
+    await alex.stores.sync.syncNow();
+
+    await pressButtons(/Sync now/);
+
+    expect(search.visits.requireVisit(visitId).rooms).toBe(4);
+  });
+
+  test('signing out returns to the welcome screen', async () => {
+    const { camille } = await createUnsharedSearch();
+    await renderApp(camille, '/settings');
+
+    await pressButtons('Sign out', 'Sync and sign out');
+
+    expect(screen.getByRole('button', { name: 'I was invited' })).toBeOnTheScreen();
+  });
+
+  test('signing out counts what is unsent, and removes it only once confirmed', async () => {
+    const { camille, search } = await createUnsharedSearch();
+    camille.services.deviceStatus.setOnline(false);
+    search.updateSearch({ city: 'Lyon' });
+    search.drafts.saveDraft(buildDraft());
+    await renderApp(camille, '/settings');
+
+    await pressButtons('Sign out', 'Sync and sign out');
+    expect(screen.getByText(/1 change and 1 draft/)).toBeOnTheScreen();
+    expect(camille.stores.notebook.searches).toHaveLength(1);
+
+    await pressButtons('Sign out and lose it');
+    expect(camille.stores.notebook.searches).toEqual([]);
+  });
+
+  test('deleting the account first names the shared searches', async () => {
+    const { camille } = await createSharedSearch();
+    await renderApp(camille, '/settings');
+
+    await pressButtons('Delete account');
+    expect(screen.getByText('Our flat in Lyon')).toBeOnTheScreen();
+
+    await pressButtons('Delete my account');
+    expect(camille.backend.accounts.usersById.has('camille')).toBe(false);
+  });
+
+  test('says when the account could not be deleted', async () => {
+    const phone = await createPhone({ signedInAs: 'Camille' });
+    await renderApp(phone, '/settings');
+    await act(() => phone.services.deviceStatus.setOnline(false));
+
+    await pressButtons('Delete account', 'Delete my account');
+
+    expect(screen.getByText(/Your account couldn’t be deleted/)).toBeOnTheScreen();
+  });
+});
