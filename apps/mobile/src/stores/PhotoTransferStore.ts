@@ -8,7 +8,7 @@ import type { SyncRunner } from './SyncRunner';
 
 /** Moves photo files, beside the sync and never inside it. */
 export class PhotoTransferStore {
-  readonly retryTimers = new RetryTimers(() => void this.transferPhotos());
+  readonly retryTimers = new RetryTimers(() => void this.uploadPhotos());
   private readonly uploads = new SerialTask(() => this.runTransfers(uploadQueuedPhotos));
   private readonly thumbnailDownloads = new SerialTask(() => this.runTransfers(downloadThumbnails));
   private readonly fullDownloadsByPhotoId = new Map<string, Promise<boolean>>();

@@ -1,9 +1,15 @@
+import { range } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { UNREACHABLE } from '../../../dev/fakes/FakeConnection';
 import { openStores } from '../../../src/stores/openStores';
 import { buildVisitFields } from '../../support/factories';
-import { createSyncedSearch, delayNextResponse, joinAsRelative } from './createSyncedSearch';
+import {
+  createSyncedSearch,
+  delayNextResponse,
+  joinAsRelative,
+  startScheduling,
+} from './createSyncedSearch';
 
 /** Returns the phone of a relative who has the thumbnail of the owner's one photo. */
 async function createRelativeWithThumbnail() {
@@ -58,6 +64,20 @@ test('a thumbnail that fails does not hold back the next one', async () => {
     false,
     true,
   ]);
+});
+
+test('a sync stops downloading thumbnails after three failures', async () => {
+  const relative = await createRelativeWithThumbnail();
+  const { owner, services } = relative;
+  await Promise.all(range(5).map(() => owner.addPhoto()));
+  await owner.sync.sendUnsentData();
+  const downloadPhoto = vi
+    .spyOn(services.photoStore, 'downloadPhoto')
+    .mockResolvedValue(UNREACHABLE);
+
+  await startScheduling(relative);
+
+  expect(downloadPhoto).toHaveBeenCalledTimes(3);
 });
 
 test('keeps the full photo and the thumbnail at the next launch', async () => {
