@@ -64,7 +64,7 @@ const ROLES_BY_SUFFIX: CategoryPatterns<AmountRole> = [
   ['other', /^ (?:ttc )?(?:de |d')(?:honoraires|frais|travaux|caution|depot|taxe|apport|remise)/],
   ['other', /^ (?:deposit|ground rent)\b(?! ?:| ?[£$€])/],
   ['charges', /^(?: par mois| ?\/ ?mois)? (?:de |pour les )(?:charges?|provisions?|forfait)/],
-  ['charges', /^ charges?(?=$|[\n.,)])/],
+  ['charges', /^ charges?(?=$|[\n.,)]| \(| comprenant| =| soit)/],
   ['charges', /^\/mo hoa\b|^ service charge(?! ?:| ?£)/],
   ['netPrice', joinPatterns(/^ \(?/, FEES_EXCLUDED, /(?! de notaire| ?:? ?\d)/)],
   ['price', joinPatterns(/^ \(?/, FEES_INCLUDED)],

@@ -30,7 +30,7 @@ const SINGLE_BEDROOM = matchAny(
   ),
   captureGroup('mainBedroom', /\b(?:master|main|principal) bedroom|\bla chambre principale/),
   joinPatterns(
-    /\b(?<=\n|[,:|-] |\bet (?:la )?|\ba )/,
+    /\b(?<=\n|[,:|-] |\bet |\ba )|\b(?<=\bet la )(?=suite)/,
     ADJECTIVES,
     /(?:chambre|suite parentale|bedroom)\b(?!\(s\))/,
   ),
@@ -46,7 +46,8 @@ const ADDITIONAL_ENTRY = joinPatterns(/^(?:\w{1,12} ){1,3}/, ADDITIONAL);
 const LEVEL_SUFFIX = joinPatterns(/^ (?:au |a l'|en )?/, LEVEL);
 /** The other rooms of a description that goes from room to room. */
 const OTHER_ROOM = /\b(?:entree|sejour|salon|cuisine|piece de vie|hall|lounge|kitchen)\b/;
-const MAX_LIST_ITEM_LENGTH = 120;
+/** The end of a sentence, or a line that is too long to be an item of a list. */
+const LIST_END = /[.!]\s|\n[^]{100}/;
 
 function parseSingleBedroom(mention: Mention): Entry {
   const { ordinal, number, mainBedroom } = mention.groups;
@@ -78,7 +79,7 @@ function sumEntries(entries: Entry[]): number {
 /** True when `entry` is on another level than `previous`, or is another item of the same list. */
 function isDistinct(text: string, previous: Entry, entry: Entry): boolean {
   const textBetween = text.slice(previous.index, entry.index);
-  const isSameList = textBetween.length < MAX_LIST_ITEM_LENGTH && !/[.!]\s/.test(textBetween);
+  const isSameList = !LIST_END.test(textBetween);
   const isAdditional = entry.isOrdinal === true || ADDITIONAL_ENTRY.test(text.slice(entry.index));
   return isAdditional || isSameList || LEVEL.test(textBetween);
 }
@@ -114,6 +115,13 @@ function findEnumeratedTotal(
   return isEnumeration && total < roomCount ? total : undefined;
 }
 
+/** True when equal `entries` name the same bedrooms: added up, they would leave no living room. */
+function isRepetition(entries: Entry[], roomCount: number | undefined): boolean {
+  if (new Set(entries.map(({ value }) => value)).size > 1) return false;
+  if (roomCount !== undefined) return sumEntries(entries) >= roomCount;
+  return entries.every(({ value, textBefore }) => value > 1 && !LEVEL.test(textBefore));
+}
+
 /** Returns the number of bedrooms of a description that names them in one or several places. */
 export function findListedBedrooms(
   text: string,
@@ -129,6 +137,6 @@ export function findListedBedrooms(
   if (summary !== undefined) return summary;
   const isFirstLargest = details.every(({ value }) => value <= first.value);
   if (isFirstLargest && isIntroduction(text, first)) return first.value;
-  const isRepetition = details.every(({ value }) => value === first.value);
-  return findEnumeratedTotal(text, entries, roomCount) ?? (isRepetition ? first.value : undefined);
+  const repeatedCount = isRepetition(entries, roomCount) ? first.value : undefined;
+  return findEnumeratedTotal(text, entries, roomCount) ?? repeatedCount;
 }

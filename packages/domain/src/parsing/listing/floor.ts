@@ -46,9 +46,17 @@ const LEVEL_DESCRIPTION = matchAny(
   /^,? (?:landing|entrance|hall|w\.?c|cloakroom|(?:bath|bed|shower )rooms?|extension)\b/,
   /^,? (?:are|is|there|you|comprises|offers|has)\b/,
 );
+const HEADING_START = /(?:^|[:,|-] )(?:au |en )?$/;
 
 function parseFloor({ groups: { floor = '' } }: Mention): number {
   return floor === 'ground' || GROUND_FLOOR.test(floor) ? 0 : parseOrdinal(floor);
+}
+
+/** "au rdc : sejour" heads the lower level of a duplex, whatever its floor. */
+function isEntranceLevel(phrase: Mention): boolean {
+  return (
+    parseFloor(phrase) === 0 && /^ ?:/.test(phrase.textAfter) && HEADING_START.test(phrase.label)
+  );
 }
 
 /** Returns the floor of an apartment. The floors that a house's listing names are its own levels. */
@@ -60,7 +68,7 @@ export function findFloor(text: string): number | undefined {
   if (field) return parseFloor(field);
 
   const phrases = findMentions(text, FLOOR_PHRASE).filter(
-    ({ label }) => !OTHER_SUBJECT.test(label),
+    (phrase) => !OTHER_SUBJECT.test(phrase.label) && !isEntranceLevel(phrase),
   );
   const floors = phrases.map(parseFloor);
   const hasSeveralLevels =

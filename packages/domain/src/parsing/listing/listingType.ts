@@ -7,7 +7,7 @@ import { DWELLING } from './vocabulary';
 
 /** What follows "vente" or "location" in a title: "location appartement", "vente t3". */
 const TITLE_SUBJECT = joinPatterns(
-  /(?: -| :| d'une?)? /,
+  /(?: -| :| d[' ]une?)? /,
   matchAny(DWELLING, /[tf]\d|\d pieces?|meublee?|chambre/),
 );
 const SALE_WORDS = matchAny(
@@ -16,7 +16,7 @@ const SALE_WORDS = matchAny(
 );
 const RENT_WORDS = matchAny(
   matchWords(
-    'a louer|propos\\w{1,3} (?:a la|en) location|[tf]\\d en location|je loue|to rent|to let|for rent',
+    'a louer|(?:propos\\w{1,3}|disponible) (?:a la|en) location|[tf]\\d en location|je loue|to rent|to let|for rent',
   ),
   joinPatterns(/(?<!(?:ideal|pour|en|la|de|une) )\b(?:location|loue)/, TITLE_SUBJECT),
 );

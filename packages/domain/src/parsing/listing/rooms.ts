@@ -1,5 +1,5 @@
 import { type Count, parseCount } from './counts';
-import { findMentions } from './mentions';
+import { findMentions, type Mention } from './mentions';
 import { captureGroup, joinPatterns, matchAny } from './patterns';
 import { ADDITIONAL, ANNEX, findDwellingType, LEVEL, POSSIBILITY } from './vocabulary';
 
@@ -27,21 +27,27 @@ const OTHER_CODE_LABEL =
 function isTotalRoomCount({ noun, groups, label, textAfter }: Count): boolean {
   if (noun === 'piece' && SUITE_SUFFIX.test(textAfter)) return false;
   // "une piece" is nearly always an article and a noun: "une piece lumineuse".
-  if (!ROOM_NOUN.test(noun) || groups.leadingNumber === 'une') return false;
+  if (!ROOM_NOUN.test(noun) || groups.leadingNumber?.startsWith('un')) return false;
   if (ADDITIONAL.test(groups.adjectives ?? '')) return false;
   return !ROOM_QUALIFIER.test(textAfter) && !PARTIAL_LABEL.test(label);
 }
 
-function findTypeCode(text: string): number | undefined {
-  const typeCode = findMentions(text, TYPE_CODE).find(
-    ({ label }) => !OTHER_CODE_LABEL.test(label) && !POSSIBILITY.test(label),
+function findTypeCode(text: string): Mention | undefined {
+  const isHouse = findDwellingType(text) === 'house';
+  return findMentions(text, TYPE_CODE).find(
+    ({ label }) =>
+      !OTHER_CODE_LABEL.test(label) &&
+      !POSSIBILITY.test(label) &&
+      !(isHouse && /appartement|studio/.test(label)),
   );
-  if (typeCode === undefined) return undefined;
-  const isAnnex = findDwellingType(text) === 'house' && /appartement|studio/.test(typeCode.label);
-  return isAnnex ? undefined : parseCount(typeCode.groups.number ?? '');
 }
 
+/** Returns the first of "3 pieces" and "t3": a later one may count only some of the rooms. */
 export function findRooms(text: string, counts: Count[]): number | undefined {
-  const studioRoomCount = findDwellingType(text) === 'studio' ? 1 : undefined;
-  return counts.find(isTotalRoomCount)?.value ?? findTypeCode(text) ?? studioRoomCount;
+  const count = counts.find(isTotalRoomCount);
+  const typeCode = findTypeCode(text);
+  if (typeCode && typeCode.index < (count?.index ?? Infinity)) {
+    return parseCount(typeCode.groups.number ?? '');
+  }
+  return count?.value ?? (findDwellingType(text) === 'studio' ? 1 : undefined);
 }

@@ -57,7 +57,7 @@ const ENGLISH_TITLE = joinPatterns(
 const OTHER_HOUSE = joinPatterns(
   matchWords(
     /(?:etage|chaussee|sein) d'une|floors? of (?:an?|this)/,
-    /dans une|(?:with)?in an?|comme une|esprit/,
+    /dans une|(?:with)?in an?|comme une|esprit|rdc|(?:rez|bas|haut) de/,
   ),
   / (?:\w{1,12} ){0,2}/,
   HOUSE,

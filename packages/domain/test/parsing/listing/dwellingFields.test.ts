@@ -67,6 +67,7 @@ describe('rooms', () => {
     ['F1bis', 1],
     ['Appartement T 3', 3],
     ['Logement de type deux', 2],
+    ['Beau F4 dont 2 pièces sur rue', 4],
     ['Maison T10', 10],
     ['Appartement de type 4', 4],
     ['Pièces\n4\nChambres\n2', 4],
@@ -111,6 +112,10 @@ describe('bedrooms', () => {
   test.each([
     ['Maison 4 chambres. En bas une chambre, à l’étage 3 chambres', 4],
     ['Elle offre 4 chambres dont une suite parentale', 4],
+    [
+      'Volets dans le salon et la chambre. Séjour, 2 chambres. 1 chambre sur rue. 1 chambre sur cour',
+      2,
+    ],
     ['2 chambres, possibilité 3 chambres', 2],
     ['Maison 5 pièces. En bas une chambre. À l’étage 3 chambres', 4],
     ['Elle offre 5 chambres. En bas 2 chambres. En haut 3 chambres', 5],
@@ -138,6 +143,7 @@ describe('bedrooms', () => {
   test.each([
     'Séjour et 3 chambres. Au fond du jardin, un gîte de 2 chambres',
     'The master bedroom overlooks the garden',
+    'Maison 6 pièces. Séjour et deux chambres. L’aile nord a deux chambres',
     'Refait à neuf chambre sur cour',
     '3 ou 4 chambres',
     '4 chambres possibles',
@@ -162,6 +168,7 @@ describe('floor', () => {
     ['T2 au 3ème d’un immeuble récent', 3],
     ['Dans une maison bourgeoise, appartement au 2e étage', 2],
     ['Albion House, York\nThird floor apartment', 3],
+    ['T2 en RDC de maison', 0],
     ['Second floor flat', 2],
     ['Ground-floor apartment', 0],
     ['Appartement au 1er étage d’une maison', 1],
@@ -180,6 +187,7 @@ describe('floor', () => {
     'Au rez-de-chaussée : séjour. Au 1er étage : bureau',
     'Two bedroom semi with a ground floor study',
     'Driveway and ground floor cloakroom',
+    'Duplex. Au RDC : séjour. À l’étage : chambre',
     'Lower ground floor flat',
     'On the first floor are three bedrooms',
     'End of terrace with a first floor bathroom',

@@ -99,6 +99,8 @@ describe('listingType', () => {
     ['Achat appartement 2 pièces', 'sale'],
     ['Location meublée 2 pièces', 'rent'],
     ['Beau T2 en location', 'rent'],
+    ['Location d un studio', 'rent'],
+    ['Disponible à la location en mai', 'rent'],
     ['Flat to let', 'rent'],
     ['Ouest Investissement. Loyer 600 €, dépôt de garantie 550 €', 'rent'],
     ['T2 650 € CC', 'rent'],
@@ -154,6 +156,7 @@ describe('monthlyCharges', () => {
   test.each([
     ['Loyer 700€ + 50€ charges', 50],
     ['Loyer 700 € + 50 € de charges soit 750 € par mois', 50],
+    ['Loyer 700€ + 50€ charges (eau)', 50],
     ['Loyer 750 € CC dont 50 € de charges', 50],
     ['Loyer 750 € dont 50 € par mois de provision', 50],
     ['Loyer : 750 €Charges : 50 € / moisHonoraires : 400 €', 50],
