@@ -24,7 +24,7 @@ const PRICE_LABEL = matchAny(
 const RENT_LABEL = matchWords('loyer|rent');
 /** "provision sur charges", but not "charges comprises" or "a la charge de". */
 const CHARGES_LABEL = matchWords(
-  /(?<!(?:hors|sans|avec|toutes|honoraires) )charges(?! (?:non )?(?:compr|incl|locataire|acquereur))/,
+  /(?<!(?:hors|sans|avec|toutes|honoraires|loyer et|loyer \+) )charges(?! (?:non )?(?:compr|incl|locataire|acquereur))/,
   /(?:service|maintenance|de|sur|pour) charge|charge(?= ?:| mensuelle| annuelle| de copro)/,
   /provisions?|quote[- ]part|budget previsionnel|frais de (?:copropriete|condo)/,
   /(?:hoa|condo|strata|maintenance) (?:fees?|dues)|hoa|maintenance(?= ?:)/,
@@ -33,6 +33,7 @@ const OTHER_COST_LABEL = matchWords(
   'honoraires?|frais|commission|fees?|etat des lieux|dossier|redaction',
   'depot|garantie|caution|dg|deposit|bond|ground rent',
   "taxes? (?:fonciere|d'habitation|municipale|scolaire)s?|foncier|tf|impots?|tax|taxes|duty",
+  /provisions? (?:pour )?(?:teom|tom|taxe|ordures)|assurance/,
   'cadastral|precompte|capital|bouquet|rente|valeur|evaluation|assessment',
   /(?:travaux|renovation)(?= ?:| estim| de | pour | vot)|depenses|couts?|estimation/,
 );
@@ -81,18 +82,20 @@ const SALES_PHRASE = matchAny(
 /** "possibilite de garage pour 20 000 €", "parking en sus : 80 €", "box 90 €". */
 const OPTIONAL_EXTRA = matchAny(
   /(?:possibilite|option).{0,50}(?:parking|garage|box|cave|stationnement)/,
-  /(?:parking|garage|box|cave|stationnement).{0,40}(?:en sus|option|supplement|possible|extra)/,
+  /(?:parking|garage|box|cave|stationnement).{0,40}(?:en sus|option|supplement|possible|extra|additional)/,
   /^\W{0,3}(?:une? )?(?:parking|garage|box|cave)(?: ?:)? $/,
 );
 /** The start of a label that belongs to the previous amount: "50 € de charges, soit ". */
 const PREVIOUS_AMOUNT_SUFFIX = /^ (?:de )?(?:provisions? (?:sur|pour|de) )?charges?,? (?:soit|=)/;
+/** "charges (eau, assurance) : ": what the charges cover. */
+const CHARGES_DETAILS = /(\bcharges[a-z ]{0,25})\([^)]{1,120}\)/;
 /** "entre 900 € et 1 300 €": both ends of an estimate. */
 const RANGE_START = /\b(?:entre|between)\s(?:[^a-z]{1,14}(?:euros?|eur)?\s?(?:et|and)\s)?$/;
 
 export function findAmountRole(mention: Mention, isRecurring: boolean): AmountRole {
   const { label, textBefore, textAfter } = mention;
   if (OPTIONAL_EXTRA.test(label) || RANGE_START.test(textBefore)) return 'other';
-  const ownLabel = label.replace(PREVIOUS_AMOUNT_SUFFIX, '');
+  const ownLabel = label.replace(PREVIOUS_AMOUNT_SUFFIX, '').replace(CHARGES_DETAILS, '$1');
   const costLabel = isRecurring ? ownLabel : ownLabel.replace(SALES_PHRASE, '');
   return (
     findCategory(textAfter, ROLES_BY_SUFFIX) ??

@@ -45,7 +45,7 @@ const AMOUNT = matchAny(
   joinPatterns(
     /\b(?=\d\d)(?<=\b(?:prix|prix de vente|price|loyer|charges)(?: ?:)?\s)/,
     captureGroup('digitsWithoutSign', DIGITS),
-    /(?=$|\n| (?:cc|hc|fai)\b)/,
+    /(?=$|\n| ?\+| (?:cc|hc|fai)\b)/,
   ),
 );
 
@@ -59,7 +59,7 @@ const PERIODS: CategoryPatterns<Period> = [
 ];
 /** The word that may name a period after an amount: "/mois", " cc par mois", " pcm". */
 const PERIOD_SUFFIX = joinPatterns(
-  /^(?: ?(?:cc|hc|ttc|environ|env\.|charges comprises|hors charges|de charges))?/,
+  /^(?: ?(?:cc|hc|ttc|environ|env\.|charges comprises|hors charges|de charges(?: de copro\w{0,6})?))?/,
   matchAny(
     joinPatterns(/ (?:every |per )?/, HALF_YEAR),
     /\s?(?:\/|par |per |a |l') ?(?:calendar )?[a-z]{2,9}/,

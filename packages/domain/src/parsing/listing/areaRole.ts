@@ -9,12 +9,16 @@ const FRENCH_PART = matchWords(
   '(?:terrain|parcelle|jardin|jardinet|parc|cour|terrasse|balcon|loggia|patio|piscine)s?',
   '(?:sejour|salon|salle|cuisine|chambre|suite|bureau|entree|veranda|mezzanine|cellier)s?',
   'buanderie|dressing|reception|exterieur|verger|prairie|espace(?: de vie)?|sdb|palier',
+  'varangue|solarium|rooftop|tropezienne|courette|potager|degagement',
   /(?<!\d )piece|pieces (?:de vie|a vivre)/,
 );
 const ENGLISH_PART = matchWords(
-  '(?:plot|land|lot|garden|terrace|balcony|courtyard|yard|kitchen|lounge|room)s?|grounds',
+  '(?:plot|land|lot|garden|terrace|balcony|courtyard|yard|kitchen|lounge|room)s?|grounds|conservatory',
 );
 const PART = matchAny(FRENCH_PART, ENGLISH_PART, ANNEX, matchWords('bedrooms?'));
+/** "avec un pigeonnier de ": a part that `PART` does not list. */
+const UNKNOWN_PART =
+  /\b(?:avec|et) (?:d')?(?:une?|son|sa) (?!(?:\w{1,9} )?(?:surface|superficie))(?:[a-z-]{1,15} ){1,2}(?:de|d'environ) $/;
 const LIVING_AREA = matchWords(
   'habitables?|hab|carrez|boutin|(?:living|floor|internal) (?:area|space)|accommodation',
 );
@@ -44,7 +48,7 @@ const ROLES_BY_LABEL: CategoryPatterns<AreaRole> = [
     'living',
     /\d ?(?:chambres?|bedrooms?|receptions?)(?:\(s\))? $|rez[- ]de[- ]jardin|maison\+terrain $/,
   ],
-  ['other', matchAny(PART, /\bdont\b|\+ $|\b(?:et|and|comprenant) (?:de )?$/)],
+  ['other', matchAny(PART, UNKNOWN_PART, /\bdont\b|\+ $|\b(?:et|and|comprenant) (?:de )?$/)],
   ['living', matchAny(DWELLING, LIVING_AREA, matchWords(/[tf]\d|type \d|pieces?|home/))],
 ];
 
@@ -59,6 +63,9 @@ const TITLE_LINE = joinPatterns(/^/, DWELLING, /[^:]{0,45}\n$/);
 /** "maison 3 chambres de 90 m2": above `MAX_BEDROOM_AREA_M2`, the area is the dwelling's. */
 const DWELLING_WITH_BEDROOMS = joinPatterns(DWELLING, /.{1,20} chambres? (?:de|d'environ) $/);
 const MAX_BEDROOM_AREA_M2 = 40;
+/** "maison sur 600 m2": from `MIN_PLOT_AREA_M2`, the area is the plot's. */
+const PLOT_LABEL = /\bsur (?:environ |plus de |pres de )?$/;
+const MIN_PLOT_AREA_M2 = 200;
 /** ", d'une surface de": after a comma, the subject is the dwelling again. */
 const DETACHED_AREA_PHRASE = /, (?:d'une|offrant une|pour une) (?:surface|superficie)/;
 const AREA_NOUN = matchWords('surface|superficie|size|area|offre|developpe|offering|extending');
@@ -67,11 +74,12 @@ const FACT_SEPARATOR = /(?:^|[,|/]|\s-) ?$/;
 /** "un cabanon de 12 m2", "de 30 a 90 m2": the area of something that the label names. */
 const COMPLEMENT = /(?:\b(?:de|d'environ|d'env\.?|of|a|sur|to)|[:(])\s?$/;
 /** A list of rooms: "sejour - 30 m2". */
-const PART_ITEM = joinPatterns(/^\W{0,3}/, PART, /[^,|]{0,12}$/);
+const PART_ITEM = joinPatterns(/^\W{0,3}/, PART, /[^,|]{0,12}$|[a-z ]{0,25}, $/);
 /** All that separates the areas of "chambres de 10 m2, 11 m2". */
 const ENUMERATION_LABEL = ', ';
 
-function findRoleByLabel({ label, isAtLineStart }: Mention): AreaRole {
+function findRoleByLabel({ label, isAtLineStart }: Mention, valueM2: number): AreaRole {
+  if (valueM2 >= MIN_PLOT_AREA_M2 && PLOT_LABEL.test(label)) return 'other';
   if (AREA_FIELD.test(label) || TITLE_LINE.test(label)) return 'living';
   if (PART_ITEM.test(label) || label === ENUMERATION_LABEL) return 'other';
 
@@ -86,6 +94,6 @@ export function findAreaRole(mention: Mention, valueM2: number): AreaRole {
   const { label, textAfter } = mention;
   if (POSSIBILITY.test(label)) return 'other';
   if (valueM2 > MAX_BEDROOM_AREA_M2 && DWELLING_WITH_BEDROOMS.test(label)) return 'overall';
-  const role = findCategory(textAfter, ROLES_BY_SUFFIX) ?? findRoleByLabel(mention);
+  const role = findCategory(textAfter, ROLES_BY_SUFFIX) ?? findRoleByLabel(mention, valueM2);
   return role === 'living' && OVERALL_SUFFIX.test(textAfter) ? 'overall' : role;
 }

@@ -28,16 +28,18 @@ const SINGLE_BEDROOM = matchAny(
     captureGroup('number', /[1-9]|one|two|three|four|five|six/),
     /\b(?![.,']\d| ?(?:m2?|x)\b| bath)/,
   ),
+  /\ba (?:\w{1,12} )?(?:master|main|principal) bedroom/,
   captureGroup('mainBedroom', /\b(?:master|main|principal) bedroom|\bla chambre principale/),
   joinPatterns(
-    /\b(?<=\n|[,:|-] |\bet |\ba )|\b(?<=\bet la )(?=suite)/,
+    /\b(?<=\n|[,:;|] ?|\s- ?|\bet |\ba )|\b(?<=\bet la )(?=suite)/,
     ADJECTIVES,
     /(?:chambre|suite parentale|bedroom)\b(?!\(s\))/,
   ),
 );
 
 /** "4 chambres dont une suite", "3 chambres : une chambre sur rue": already counted. */
-const SUBSET_PREFIX = /\b(?:dont|including|parmi)\b[^,.;)\n]{0,60}$|chambres(?: ?: | \(| avec )$/;
+const SUBSET_PREFIX =
+  /\b(?:dont|including|parmi)\b[^,.;)\n]{0,60}$|(?:chambres|bedrooms)(?: ?: | \(| avec | with )$/;
 /** "un bureau ou une chambre" */
 const ALTERNATIVE_PREFIX = /\b(?:ou|or|faire|office de) (?:une |a )?$/;
 /** "deux autres chambres", "une chambre supplementaire" */

@@ -34,7 +34,13 @@ const FLOOR_PHRASE = joinPatterns(
 /** "cave au rez-de-chaussee", "lower ground floor": not the floor of the dwelling's entrance. */
 const OTHER_SUBJECT = matchAny(
   joinPatterns(
-    matchAny(ANNEX, matchWords('commerces?|gardien|velos?|de service|de bonne|une chambre')),
+    matchAny(
+      ANNEX,
+      matchWords(
+        'commerces?|gardien|velos?|de service|de bonne|une chambre',
+        'entrance|gym|concierge|shops?|storage',
+      ),
+    ),
     /(?: [a-z]{1,12}){0,2} (?:au|en|on the) $/,
   ),
   /lower $/,

@@ -16,7 +16,7 @@ const SALE_WORDS = matchAny(
 );
 const RENT_WORDS = matchAny(
   matchWords(
-    'a louer|(?:propos\\w{1,3}|disponible) (?:a la|en) location|[tf]\\d en location|je loue|to rent|to let|for rent',
+    'a louer|(?:propos\\w{1,3}|disponible) (?:a la|en) location|[tf]\\d en location|je loue|to rent|(?<!buy )to let(?! (?:out|you|in (?:the |natural )?light|in (?:plenty|lots)))|for rent',
   ),
   joinPatterns(/(?<!(?:ideal|pour|en|la|de|une) )\b(?:location|loue)/, TITLE_SUBJECT),
 );
@@ -25,6 +25,11 @@ const RENT_TERMS = /honoraires (?:a la )?charge (?:du )?locataire|depot de garan
 const SALE_TERMS = matchWords(
   /vendue? (?:louee?|occupee?|libre|avec)|charge (?:du |de l')?(?:vendeur|acquereur)/,
   'prix de vente|investisseurs?|investissement|rentabilite|locataire en place|guide price|viager',
+);
+/** Too weak to state a sale, but enough to doubt that a rent in the text is the price. */
+const SALE_HINTS = matchWords(
+  'actuellement louee?|louee? actuellement|premier achat|taxe fonciere|frais de notaire',
+  'no (?:onward |upward )?chain|chain[- ]free|freehold|leasehold|investors?|investment|in situ',
 );
 
 export function findListingType(text: string, amounts: Amount[]): ListingType | undefined {
@@ -41,5 +46,5 @@ export function findListingType(text: string, amounts: Amount[]): ListingType | 
   }
   if (hasSaleWords && hasRentWords) return hasRent ? 'rent' : undefined;
   if (hasSaleWords) return 'sale';
-  return hasRentWords || hasRent ? 'rent' : undefined;
+  return hasRentWords || (hasRent && !SALE_HINTS.test(text)) ? 'rent' : undefined;
 }

@@ -4,6 +4,8 @@ import { joinPatterns, matchWords } from './patterns';
 import { MAX_MONTHLY_RENT } from './price';
 
 const MIN_RENT = 50;
+/** A smaller monthly amount that the text does not call a rent pays for an extra or a utility. */
+const MIN_UNLABELLED_RENT = 200;
 
 const CHARGES_INCLUDED = matchWords(
   /t?cc|c\.c|charges? (?:comprises?|incluses?|comp)|charges sont (?:comprises|incluses)/,
@@ -54,7 +56,8 @@ export function isExplicitRent(amount: Amount): boolean {
 }
 
 function isPossibleRent({ role, period, value }: Amount): boolean {
-  if (value < MIN_RENT) return false;
+  if (value < (role === 'unlabelled' && period !== 'week' ? MIN_UNLABELLED_RENT : MIN_RENT))
+    return false;
   if (period === 'year' || period === 'quarter') return role === 'rent';
   return value <= MAX_MONTHLY_RENT && ['rent', 'price', 'unlabelled'].includes(role);
 }

@@ -31,6 +31,8 @@ const MISSING_LINE_BREAK = /([a-zà-ÿ]{2}|[A-Z]{2}|[€²).!]|\/\d{4})(?=[A-ZÉ
 /** Two facts of a card that were copied without their separator: "2 beds1 bath". */
 const MISSING_SEPARATOR =
   /\b((?:bed|bath)(?:room)?s?|receptions?|pieces?|chambres|area|r ?\+ ?\d,)(?=\d)/g;
+/** "550€50", but not the price and the area of "245 000€65 m²". */
+const CENTS_AFTER_SIGN = /(\d)€(\d\d)(?![.,\s]?\d| ?m(?!ois))/g;
 /** Bounded, because `normalize` takes quadratic time on a long run of combining marks. */
 const NON_ASCII_RUN = /[\u0080-\uffff]{1,64}/g;
 
@@ -59,6 +61,7 @@ export function normalizeText(text: string): string {
   const plainText = text
     // A no-break thousands separator stays distinct from the space in "Lyon 3 245 000 €".
     .replace(/(\d)[\u00a0\u2009\u202f](?=\d{3}(?!\d))/g, "$1'")
+    .replace(CENTS_AFTER_SIGN, '$1,$2€')
     .replace(MISSING_LINE_BREAK, '$1\n')
     .replace(NON_ASCII_RUN, (characters) => characters.normalize('NFKD'))
     .replace(/[\u0300-\u036f]|[\u00ad\u200b*]/g, '')

@@ -16,6 +16,7 @@ describe('price', () => {
   });
 
   test.each([
+    ['245 000€65 m²', 245000],
     ['T3 245 000 €', 245000],
     ['Paris 75011 450 000 €', 450000],
     ['Paris 15 450 000 €', 450000],
@@ -66,6 +67,9 @@ describe('price', () => {
     ['Property for sale\nProperty to rent\n£950 pcm\nTenants must earn £28,500', 950],
     ['£300 pw (£1,295 pcm)', 1295],
     ['Deposit: £1,500\n£1,300 pcm', 1300],
+    ['Loyer et charges : 750 €', 750],
+    ['Loyer 700 + 50 € de charges', 700],
+    ['Loyer : 700€50', 700.5],
     ['Loyer annuel : 14 400 €', 1200],
     ['À louer. Parking en option : 80 €/mois. T2 640 €/mois', 640],
     ['Loue studio meublé 520 € par mois', 520],
@@ -83,6 +87,9 @@ describe('price', () => {
     'Potential rental of £700 per month',
     'Possibilité de louer 550 € par mois',
     'We have received an offer of £170,000',
+    'T2 actuellement loué. Loyer : 480 €',
+    'À louer. Chauffage : 70 € par mois',
+    'Flat to rent. Parking for an additional £250 pcm',
     'Tu me dois 150 €',
     'À louer. Honoraires : 900 €, dont 200 € pour la visite',
     'À louer dès le 01/04/2026Honoraires : 900 €',
@@ -110,12 +117,14 @@ describe('listingType', () => {
     expect(parseListingText(text).listingType).toBe(expected);
   });
 
-  test.each(['Great location close to the park', 'Idéal pour location meublée'])(
-    'is left out of %j',
-    (text) => {
-      expect(parseListingText(text)).not.toHaveProperty('listingType');
-    },
-  );
+  test.each([
+    'Great location close to the park',
+    'Idéal pour location meublée',
+    'A good buy to let',
+    'Tall windows to let in the light',
+  ])('is left out of %j', (text) => {
+    expect(parseListingText(text)).not.toHaveProperty('listingType');
+  });
 });
 
 describe('currency', () => {
@@ -146,6 +155,8 @@ describe('monthlyCharges', () => {
     ['Charges : 900 € par semestre', 150],
     ['Service charge £900 every six months', 150],
     ['Maintenance: £1,800 per annum', 150],
+    ['150 € de charges de copropriété mensuelles', 150],
+    ['Charges mensuelles (eau, assurance) : 150 €', 150],
     ['HOA fees: $150/mo', 150],
     ['$150/mo HOA', 150],
     ['Faibles charges 150 €/mois', 150],
@@ -157,6 +168,7 @@ describe('monthlyCharges', () => {
     ['Loyer 700€ + 50€ charges', 50],
     ['Loyer 700 € + 50 € de charges soit 750 € par mois', 50],
     ['Loyer 700€ + 50€ charges (eau)', 50],
+    ['Loyer 700 €. Provision TEOM : 12 €/mois. Charges : 50 €/mois', 50],
     ['Loyer 750 € CC dont 50 € de charges', 50],
     ['Loyer 750 € dont 50 € par mois de provision', 50],
     ['Loyer : 750 €Charges : 50 € / moisHonoraires : 400 €', 50],
