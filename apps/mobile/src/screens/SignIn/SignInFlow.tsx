@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
@@ -22,6 +23,7 @@ export const SignInFlow = observer(function SignInFlow({
 }: SignInFlowProps): ReactNode {
   const { t } = useLingui();
   const { account } = useStores();
+  const isFocused = useIsFocused();
   const [email, setEmail] = useState('');
   const [sentCodeCount, setSentCodeCount] = useState(0);
 
@@ -41,7 +43,8 @@ export const SignInFlow = observer(function SignInFlow({
         title={t`What’s your name?`}
         description={t`Your relatives see it beside your scores.`}
       >
-        <DisplayNameForm submitLabel={t`Continue`} />
+        {/* The welcome screen stays mounted under Join, where its field would take the keyboard. */}
+        {isFocused && <DisplayNameForm submitLabel={t`Continue`} />}
       </StepLayout>
     );
   }
