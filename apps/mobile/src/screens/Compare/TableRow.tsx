@@ -107,6 +107,9 @@ function Cell({
       <Row aria-hidden gap="xs" style={styles.value}>
         {text ? (
           <Text
+            // An amount that is slightly too wide shrinks rather than break between its digits.
+            adjustsFontSizeToFit
+            numberOfLines={1}
             variant={graphic ? 'body' : plainVariant}
             weight={isBest ? 'semibold' : 'regular'}
             color={isBest ? 'primary' : 'text'}
@@ -163,6 +166,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   bestCell: { backgroundColor: colors.primaryContainer },
   value: { minHeight: 24, justifyContent: 'center', paddingVertical: 1 },
-  markPosition: { position: 'absolute', top: -CELL_MARGIN, right: -CELL_MARGIN },
+  markPosition: { position: 'absolute', top: -SPACING.xs, right: -CELL_MARGIN },
   mark: { padding: 2, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
 }));
