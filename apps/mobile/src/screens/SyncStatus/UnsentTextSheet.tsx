@@ -1,4 +1,3 @@
-import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { compact } from 'es-toolkit';
 import Copy from 'lucide-react-native/icons/copy';
@@ -7,8 +6,7 @@ import type { ReactNode } from 'react';
 import { Button, Card, FieldLabel, Sheet, SheetButton, Text } from '../../components';
 import type { UnsentText } from '../../database/localRecords';
 import { useCopyText } from '../../hooks/useCopyText';
-
-const FIELD_LABELS = { pros: msg`Pros`, cons: msg`Cons`, notes: msg`Notes` };
+import { VISIT_TEXT_LABELS } from '../../i18n/labels';
 
 interface UnsentTextSheetProps {
   unsentTexts: UnsentText[];
@@ -25,7 +23,7 @@ export function UnsentTextSheet({
   const { t } = useLingui();
   const copyText = useCopyText();
   const entries = unsentTexts.map(({ addressLabel, field, text }) => ({
-    label: compact([addressLabel, t(FIELD_LABELS[field])]).join(' · '),
+    label: compact([addressLabel, t(VISIT_TEXT_LABELS[field])]).join(' · '),
     text,
   }));
   const fullText = entries.map(({ label, text }) => `${label}\n${text}`).join('\n\n');
