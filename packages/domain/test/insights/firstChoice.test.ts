@@ -100,8 +100,8 @@ test('names the member whose weight would change the shared ranking', () => {
   });
 });
 
-test('suggests a weight that really ranks the named visit first', () => {
-  fc.assert(
+test('suggests a weight that really ranks the named visit first', async () => {
+  await fc.assert(
     fc.property(membersArbitrary, (members) => {
       const change = assessMembers(members)?.weightChange;
       fc.pre(!!change);
@@ -114,8 +114,8 @@ test('suggests a weight that really ranks the named visit first', () => {
   );
 });
 
-test('finds a change as small as brute force does, and none when it finds none', () => {
-  fc.assert(
+test('finds a change as small as brute force does, and none when it finds none', async () => {
+  await fc.assert(
     fc.property(membersArbitrary, (members) => {
       const firstChoice = assessMembers(members);
       fc.pre(firstChoice !== null);

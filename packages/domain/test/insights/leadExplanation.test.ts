@@ -65,8 +65,8 @@ test('returns null when one of two scores is provisional', () => {
   expect(explainMemberLead(member)).toBeNull();
 });
 
-test('has advantages that add up to the difference between fully rated visits', () => {
-  fc.assert(
+test('has advantages that add up to the difference between fully rated visits', async () => {
+  await fc.assert(
     fc.property(fullyRatingMembersArbitrary, (members) => {
       const lead = explainMemberLead(...members);
       fc.pre(lead !== null);

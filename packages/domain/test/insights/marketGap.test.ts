@@ -56,8 +56,8 @@ describe('computeProfileMarketGap', () => {
     expect(marketGap).toEqual({ meanScoreGap: 30, gapByCriterionId: { light: 10, quiet: 20 } });
   });
 
-  test('has parts that sum to 100 minus the mean of the profile’s scores', () => {
-    fc.assert(
+  test('has parts that sum to 100 minus the mean of the profile’s scores', async () => {
+    await fc.assert(
       fc.property(membersArbitrary, (members) => {
         const marketGap = computeProfileMarketGap(members);
         fc.pre(marketGap !== null);
@@ -98,8 +98,8 @@ describe('roundMarketGap', () => {
     expect(roundedGap).toMatchObject({ meanScore: 58, gap: 42 });
   });
 
-  test('has displayed parts that sum to the displayed gap', () => {
-    fc.assert(
+  test('has displayed parts that sum to the displayed gap', async () => {
+    await fc.assert(
       fc.property(marketGapArbitrary, (marketGap) => {
         const { gap, parts } = roundMarketGap(marketGap);
 
@@ -109,8 +109,8 @@ describe('roundMarketGap', () => {
     );
   });
 
-  test('moves each part by less than one point', () => {
-    fc.assert(
+  test('moves each part by less than one point', async () => {
+    await fc.assert(
       fc.property(marketGapArbitrary, (marketGap) => {
         for (const { criterionId, points } of roundMarketGap(marketGap).parts) {
           expect(Math.abs(points - marketGap.gapByCriterionId[criterionId]!)).toBeLessThan(1);

@@ -63,12 +63,12 @@ test('places a rental at its rent with charges', () => {
   expect(listPricePoints(rankedVisits, 'rent')).toMatchObject([{ price: 980 }]);
 });
 
-test('marks exactly the points that no other point dominates', () => {
+test('marks exactly the points that no other point dominates', async () => {
   const pricesArbitrary = createRecordArbitrary(
     VISIT_IDS,
     fc.record({ price: fc.integer({ min: 1, max: 4 }) }),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(membersArbitrary, pricesArbitrary, (members, prices) => {
       const points = listPricePoints(rankMemberVisits(members, prices), 'sale');
 

@@ -32,9 +32,9 @@ test('returns null when every home is a rental', () => {
   expect(computeSellerEstimate([buildVisit({ listingType: 'rent' })], 50)).toBeNull();
 });
 
-test('has a range that contains the median', () => {
+test('has a range that contains the median', async () => {
   const pricesArbitrary = fc.array(fc.integer({ min: 1, max: 20_000 }), { minLength: 1 });
-  fc.assert(
+  await fc.assert(
     fc.property(pricesArbitrary, (pricesPerM2) => {
       const { low, median, high } = computeSellerEstimate(
         buildHomes(pricesPerM2),

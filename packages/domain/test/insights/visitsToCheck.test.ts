@@ -78,8 +78,8 @@ describe('findVisitsToCheck', () => {
     expect(findVisits(members)).toMatchObject([{ highestPossibleScore: 85, userIds: ['alex'] }]);
   });
 
-  test('lists exactly the visits that five more stars on each missing rating take above the first', () => {
-    fc.assert(
+  test('lists exactly the visits that five more stars on each missing rating take above the first', async () => {
+    await fc.assert(
       fc.property(membersArbitrary, (members) => {
         const top = rankMemberVisits(members).find(({ rank }) => rank === 1);
         fc.pre(top !== undefined);
