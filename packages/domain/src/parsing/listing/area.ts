@@ -17,7 +17,7 @@ const M2_PER_SQUARE_FOOT = 0.092903;
 const MIN_LIVING_AREA_M2 = 7;
 
 const SQUARE_METRES = matchAny(
-  /m2|m 2\b|m(?:etres?)? carres?|m(?= (?:habitable|(?:loi )?carrez))/,
+  /m2|m 2\b|m(?:etres?)? carres?|m?(?= ?(?:habitables|(?:loi )?carrez)(?! ?:| ?\d))/,
   /sq[./]? ?m(?:etres|eters|trs?)?\b|square met(?:re|er)s?/,
 );
 const SQUARE_FEET = /sq[./]? ?f(?:ee)?t|square f(?:ee|oo)t|ft2|pi2|pieds carres/;
@@ -34,12 +34,15 @@ const DECIMALS_AFTER_UNIT = /(\d) ?m2(\d\d)(?![ .']?\d)/g;
 const SPACED_DECIMALS = /((?:\bde|:) \d{2,3},) (\d{1,2} ?m2)/g;
 /** "surface (m2) : 72" */
 const UNIT_BEFORE_NUMBER = / ?(?:\(m2\)|en m2) ?:?\s?([\d.,]{0,6}\d)/g;
+/** "surface de 24 m", where the "²" was lost. */
+const TRUNCATED_UNIT = /(?:surface|superficie)[a-z' :]{1,25}[\d.,]{1,6} ?m\b(?! ?2| carre)/g;
 /** In a house's listing, "un studio de 25 m2" is a part of the house. */
 const UNIT_OF_HOUSE = /\bun (?:\w{1,10} )?(?:appartement|studio|[tf]\d)\b/;
 
 function normalizeAreas(text: string): string {
   return text
     .replace(DECIMALS_AFTER_UNIT, '$1,$2 m2')
+    .replace(TRUNCATED_UNIT, (area) => `${area}2`)
     .replace(SPACED_DECIMALS, '$1$2')
     .replace(UNIT_BEFORE_NUMBER, ' : $1 m2');
 }

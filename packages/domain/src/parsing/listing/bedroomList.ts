@@ -33,7 +33,7 @@ const SINGLE_BEDROOM = matchAny(
   joinPatterns(
     /\b(?<=\n|[,:;|] ?|\s- ?|\bet |\ba )|\b(?<=\bet la )(?=suite)/,
     ADJECTIVES,
-    /(?:chambre|suite parentale|bedroom)\b(?!\(s\))/,
+    /(?:chambre|suite parentale|bedroom)\b(?!\(s\)| ?\/| ou | possible)/,
   ),
 );
 

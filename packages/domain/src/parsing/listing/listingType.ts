@@ -8,13 +8,17 @@ import { DWELLING } from './vocabulary';
 /** What follows "vente" or "location" in a title: "location appartement", "vente t3". */
 const TITLE_SUBJECT = joinPatterns(
   /(?: -| :| d[' ]une?)? /,
-  matchAny(DWELLING, /[tf]\d|\d pieces?|meublee?|chambre/),
+  matchAny(DWELLING, /[tf]\d|\d pieces?|meublee?|vide|nue\b|a l'annee|chambre/),
 );
+/** Follows the first word of a French title, unlike the English heading "location". */
+const FRENCH_TITLE_REST = / (?=[^\n]{0,120}\b(?:de|du|une?|pieces?)\b)/;
 const SALE_WORDS = matchAny(
+  joinPatterns(/^vente/, FRENCH_TITLE_REST),
   matchWords("a vendre|a la vente|a l'achat|en vente|vends?|for sale"),
   joinPatterns(matchWords('vente|achat'), TITLE_SUBJECT),
 );
 const RENT_WORDS = matchAny(
+  joinPatterns(/^location/, FRENCH_TITLE_REST),
   matchWords(
     'a louer|(?:propos\\w{1,3}|disponible) (?:a la|en) location|[tf]\\d en location|je loue|to rent|(?<!buy )to let(?! (?:out|you|in (?:the |natural )?light|in (?:plenty|lots)))|for rent',
   ),

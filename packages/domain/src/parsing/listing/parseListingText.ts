@@ -3,7 +3,7 @@ import { pickBy } from 'es-toolkit';
 import { searchFieldsSchema } from '../../entities/search';
 import { type EnergyClass, type ListingType, visitFieldsSchema } from '../../entities/visit';
 import { findAddressLabel } from './addressLabel';
-import { convertToMonthly, findAmounts } from './amounts';
+import { type Amount, convertToMonthly, findAmounts } from './amounts';
 import { findAreaM2 } from './area';
 import { findBedrooms } from './bedrooms';
 import { findMonthlyCharges } from './charges';
@@ -13,7 +13,7 @@ import { findCurrency } from './currency';
 import { findEnergyClass } from './energyClass';
 import { findFloor } from './floor';
 import { findListingType } from './listingType';
-import { findSalePrice } from './price';
+import { findCardPrice, findSalePrice } from './price';
 import { findChargesInclusion, findRent } from './rent';
 import { findRooms } from './rooms';
 import { collapseWhitespace, extractListingBody, findListingUrl, normalizeText } from './text';
@@ -39,10 +39,19 @@ export interface ParsedListing {
 
 const FIELD_SCHEMAS = { ...visitFieldsSchema.shape, currency: searchFieldsSchema.shape.currency };
 
+function findPrice(
+  text: string,
+  amounts: Amount[],
+  listingType: ListingType | undefined,
+): Amount | undefined {
+  if (listingType === 'rent') return findRent(amounts);
+  return listingType === 'sale' ? findSalePrice(amounts) : findCardPrice(text, amounts);
+}
+
 function findFinancialFields(text: string): ParsedListing {
   const amounts = findAmounts(text);
   const listingType = findListingType(text, amounts);
-  const price = listingType === 'rent' ? findRent(amounts) : findSalePrice(amounts);
+  const price = findPrice(text, amounts, listingType);
   return {
     listingType,
     price: price?.period ? convertToMonthly(price.value, price.period) : price?.value,

@@ -1,14 +1,21 @@
 import type { Amount } from './amounts';
+import { DWELLING } from './vocabulary';
 
 /** Above this value, an amount without a period is a sale price even if the text does not say so. */
 export const MAX_MONTHLY_RENT = 20_000;
 const MIN_SALE_PRICE = 5_000;
 /** An amount that starts before this index is in the title. */
 const TITLE_LENGTH = 80;
+/** A smaller amount without a label pays for an extra or a utility. */
+export const MIN_UNLABELLED_RENT = 200;
 
 function isPossibleSalePrice({ value, period, role }: Amount): boolean {
   const minValue = role === 'price' ? MIN_SALE_PRICE : MAX_MONTHLY_RENT;
   return period === undefined && value > minValue;
+}
+
+function isProminent({ role, isAtLineStart, index }: Amount): boolean {
+  return role === 'price' || isAtLineStart || index < TITLE_LENGTH;
 }
 
 function hasAgencyFees({ textBefore, textAfter }: Amount): boolean {
@@ -23,9 +30,18 @@ export function findSalePrice(amounts: Amount[]): Amount | undefined {
     ({ role, value }) =>
       (role === 'price' || role === 'unlabelled') && value >= (netPrice?.value ?? 0),
   );
-  const prominentPrice = prices.find(
-    ({ role, isAtLineStart, index }) => role === 'price' || isAtLineStart || index < TITLE_LENGTH,
-  );
   const privateSalePrice = netPrice && !hasAgencyFees(netPrice) ? netPrice : undefined;
-  return prominentPrice ?? prices[0] ?? privateSalePrice;
+  return prices.find(isProminent) ?? prices[0] ?? privateSalePrice;
+}
+
+/** Returns the only amount of a card that states neither a sale nor a rent: "studio - 520 €". */
+export function findCardPrice(text: string, amounts: Amount[]): Amount | undefined {
+  const [amount, ...others] = amounts.filter(
+    ({ role }) => role === 'unlabelled' || role === 'price',
+  );
+  if (amount === undefined || amount.period !== undefined || !DWELLING.test(text)) return undefined;
+  const isOnlyValue = others.every(({ value }) => value === amount.value);
+  return isOnlyValue && isProminent(amount) && amount.value >= MIN_UNLABELLED_RENT
+    ? amount
+    : undefined;
 }

@@ -1,11 +1,9 @@
 import type { Amount } from './amounts';
 import { type CategoryPatterns, findCategory } from './mentions';
 import { joinPatterns, matchWords } from './patterns';
-import { MAX_MONTHLY_RENT } from './price';
+import { MAX_MONTHLY_RENT, MIN_UNLABELLED_RENT } from './price';
 
 const MIN_RENT = 50;
-/** A smaller monthly amount that the text does not call a rent pays for an extra or a utility. */
-const MIN_UNLABELLED_RENT = 200;
 
 const CHARGES_INCLUDED = matchWords(
   /t?cc|c\.c|charges? (?:comprises?|incluses?|comp)|charges sont (?:comprises|incluses)/,

@@ -100,6 +100,21 @@ describe('price', () => {
   });
 });
 
+describe('a card that states neither a sale nor a rent', () => {
+  test('has a price and no listingType', () => {
+    expect(parseListingText('Studio 20 m²\n520 €')).toStrictEqual({
+      price: 520,
+      currency: 'EUR',
+      areaM2: 20,
+      rooms: 1,
+    });
+  });
+
+  test('has no price when it shows two amounts', () => {
+    expect(parseListingText('Studio\n520 €\n1 040 €')).not.toHaveProperty('price');
+  });
+});
+
 describe('listingType', () => {
   test.each([
     ['Vente maison 5 pièces', 'sale'],
@@ -108,6 +123,9 @@ describe('listingType', () => {
     ['Beau T2 en location', 'rent'],
     ['Location d un studio', 'rent'],
     ['Disponible à la location en mai', 'rent'],
+    ['Location Rennes, près de la gare', 'rent'],
+    ['Au calme. Location vide.', 'rent'],
+    ['Vente de prestige à Nice', 'sale'],
     ['Flat to let', 'rent'],
     ['Ouest Investissement. Loyer 600 €, dépôt de garantie 550 €', 'rent'],
     ['T2 650 € CC', 'rent'],
@@ -121,6 +139,7 @@ describe('listingType', () => {
     'Great location close to the park',
     'Idéal pour location meublée',
     'A good buy to let',
+    'Location is key for this flat',
     'Tall windows to let in the light',
   ])('is left out of %j', (text) => {
     expect(parseListingText(text)).not.toHaveProperty('listingType');
