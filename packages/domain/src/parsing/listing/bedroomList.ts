@@ -48,8 +48,8 @@ const ADDITIONAL_ENTRY = joinPatterns(/^(?:\w{1,12} ){1,3}/, ADDITIONAL);
 const LEVEL_SUFFIX = joinPatterns(/^ (?:au |a l'|en )?/, LEVEL);
 /** The other rooms of a description that goes from room to room. */
 const OTHER_ROOM = /\b(?:entree|sejour|salon|cuisine|piece de vie|hall|lounge|kitchen)\b/;
-/** The end of a sentence, or a line that is too long to be an item of a list. */
-const LIST_END = /[.!]\s|\n[^]{100}/;
+/** The end of a sentence, the start of a sublist, or a line too long to be a list item. */
+const LIST_END = /[.!]\s|\bdont\b|\n[^]{100}/;
 
 function parseSingleBedroom(mention: Mention): Entry {
   const { ordinal, number, mainBedroom } = mention.groups;

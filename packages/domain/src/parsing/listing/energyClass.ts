@@ -4,7 +4,7 @@ import { captureGroup, joinPatterns, matchAny, matchWords } from './patterns';
 
 const ENERGY_LABEL = matchWords(
   'dpe|epc|peb|cecb|ber',
-  /(?:classe|classement|etiquette|performance|consommation|bilan) (?:d')?(?:energie|energetique)/,
+  /(?:classe|classement|etiquette|performance|consommation|bilan|valeur|note|indice|diagnostic|categorie) (?:d')?(?:energie|energetique)/,
   /energy (?:efficiency |performance )?(?:rating|class|certificate)|energie(?= ?:)/,
 );
 /** What may stand before the letter: " : classe ", " rating - ", " (185 kwh/m2/an) ". */

@@ -37,7 +37,7 @@ const OTHER_SUBJECT = matchAny(
     matchAny(
       ANNEX,
       matchWords(
-        'commerces?|gardien|velos?|de service|de bonne|une chambre',
+        '(?<!(?:proches?|des|tous) )commerces?|gardien|velos?|de service|de bonne|une chambre',
         '(?:espaces|parties) commun(?:e?s)|laverie|hall|locaux',
         'entrance|gym|concierge|shops?|storage',
       ),

@@ -20,7 +20,7 @@ const SALE_WORDS = matchAny(
 const RENT_WORDS = matchAny(
   joinPatterns(/^location/, FRENCH_TITLE_REST),
   matchWords(
-    'a louer|(?:propos\\w{1,3}|disponible) (?:a la|en) location|[tf]\\d en location|je loue|to rent|(?<!buy )to let(?! (?:out|you|in (?:the |natural )?light|in (?:plenty|lots)))|for rent',
+    'a louer|(?:propos\\w{1,3}|disponible) (?:a la|en) location|[tf]\\d en location|je loue|to rent|(?<!buy[- ])to let(?! (?:out|you|in (?:the |natural )?light|in (?:plenty|lots)))|for rent',
   ),
   joinPatterns(/(?<!(?:ideal|pour|en|la|de|une) )\b(?:location|loue)/, TITLE_SUBJECT),
 );

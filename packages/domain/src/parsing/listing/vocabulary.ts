@@ -43,6 +43,7 @@ export const LEVEL = matchWords(
 export const POSSIBILITY = joinPatterns(
   matchWords(
     'possibilite|possible|possibility|pouvant|creer|creation|amenager|transformable|convertible',
+    '(?:divisee?|divisible|transformee?|amenageable) en',
     "potentiel de|potential (?:for|to)|could|anciennement|ancien(?= $)|a l'origine|formerly",
   ),
   /[^,|)]{0,60}$/,
