@@ -27,3 +27,17 @@ input,
 textarea {
   outline: none;
 }
+
+/* A native header shortens its title to fit its trailing controls; the browser's overlaps them. */
+div[style*='max-width']:has(> h1) {
+  flex-shrink: 1;
+}
+
+div[style*='max-width']:has(> h1) + div {
+  min-width: fit-content;
+}
+
+/* A browser's image dragging would cancel a swipe made with the mouse. */
+img {
+  -webkit-user-drag: none;
+}

@@ -43,12 +43,7 @@ export const SearchesScreen = observer(function SearchesScreen(): ReactNode {
           <View style={styles.header}>
             <LargeTitle title={t`Searches`}>
               <Button isCompact variant="outline" label={t`Join`} onPress={joinSearch} />
-              <Button
-                isCompact
-                icon={Plus}
-                label={t({ message: 'New search', context: 'beside the Searches title' })}
-                onPress={createSearch}
-              />
+              <Button isCompact icon={Plus} label={t`New search`} onPress={createSearch} />
             </LargeTitle>
             <SyncBanner />
             <NextVisitBanner visits={searches.flatMap(({ visits }) => visits.all)} />

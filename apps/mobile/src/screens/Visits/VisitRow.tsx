@@ -15,6 +15,8 @@ import { CompactCard, THUMBNAIL_STYLE } from './CompactCard';
 import { OverBudgetBadge, ScoreCoverageBadge, StateBadges } from './VisitBadges';
 import type { VisitItemProps } from './VisitItemProps';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const VisitRow = observer(function VisitRow(props: VisitItemProps): ReactNode {
   const { search, rankedVisit } = props;
   const { visit, visitScore, rank } = rankedVisit;
@@ -27,7 +29,7 @@ export const VisitRow = observer(function VisitRow(props: VisitItemProps): React
   const facts = [
     formatPrice(visit, search.record.currency),
     formatArea(visit.areaM2),
-    formatDate(visit.visitedAt, nowMs),
+    formatDate(visit.visitedAt, nowMs).replaceAll(' ', NO_BREAK_SPACE),
   ];
 
   return (

@@ -34,7 +34,7 @@ export const VisitsSection = observer(function VisitsSection({
       }
     >
       <VisitList search={search} filter={listFilter} onFilterChange={setFilter} />
-      <FloatingAddVisitButton search={search} />
+      {filter === null && <FloatingAddVisitButton search={search} />}
     </Screen>
   );
 });
