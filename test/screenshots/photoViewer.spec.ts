@@ -19,7 +19,7 @@ defineScenes('viewer', [
         .getByRole('img', {
           name: t('Photo {photoNumber} of {photoCount}', { photoNumber: 2, photoCount: 5 }),
         })
-        .dblclick({ force: true }),
+        .dblclick(),
   },
   {
     name: 'delete',

@@ -6,6 +6,7 @@ import { pressButtons } from './support/pressButtons';
 
 const REPORTS = [
   { name: 'typical', scenario: 'family', path: '/searches/lyon/visits/austerlitz' },
+  { name: 'problems', scenario: 'family', path: '/searches/lyon/visits/vitton' },
   { name: 'no-photo', scenario: 'local', path: '/searches/nantes/visits/zola' },
   { name: 'limits', scenario: 'long-text', path: '/searches/long/visits/largest' },
 ] as const;

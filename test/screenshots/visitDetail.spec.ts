@@ -15,6 +15,7 @@ defineScenes('detail', [
   },
   {
     name: 'relative',
+    height: 1300,
     scenario: 'family',
     path: `${LYON}/vitton`,
     steps: ({ page }) => page.getByRole('radio', { name: /^Alex/ }).click(),

@@ -6,6 +6,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../../src/App';
 import { createBrowserServices } from './createBrowserServices';
+import { ignoreClicksAfterDrags } from './ignoreClicksAfterDrags';
 import { isWiderThanPhone, showPhoneFrame } from './phoneFrame';
 import { takePreviewOptions } from './previewOptions';
 import { simulateStorageFailure } from './simulateStorageFailure';
@@ -14,6 +15,7 @@ async function startApp(): Promise<void> {
   const options = takePreviewOptions();
   const services = await createBrowserServices(options);
   simulateStorageFailure(services, options.storage);
+  ignoreClicksAfterDrags();
   registerRootComponent(() => <App services={services} />);
 }
 

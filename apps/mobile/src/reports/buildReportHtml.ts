@@ -85,11 +85,11 @@ function buildRatingTables(search: SearchStore, visit: Visit, i18n: I18n): objec
 export function buildReportHtml(
   search: SearchStore,
   visit: Visit,
-  { dataUris, missingCount }: ReportPhotos,
+  { images, missingCount }: ReportPhotos,
   i18n: I18n,
 ): string {
   const { layout, costs, details } = describeVisitFacts(visit, search.record, i18n);
-  const [coverUri, ...galleryUris] = dataUris;
+  const [cover, ...galleryImages] = images;
   const buildTextViews = (fields: VisitTextField[]): object[] =>
     fields
       .filter((field) => visit[field] !== '')
@@ -101,7 +101,7 @@ export function buildReportHtml(
     addressLabel: visit.addressLabel,
     listingUrl: visit.listingUrl,
     price: costs[0],
-    coverUri,
+    cover,
     layout,
     costs,
     details: details.map(buildFactView),
@@ -113,7 +113,7 @@ export function buildReportHtml(
       i18n._(CHECKLIST_ITEM_LABELS[itemId].failed),
     ),
     notes: buildTextViews(['notes']),
-    photoRows: chunk(galleryUris, PHOTOS_PER_ROW).map((uris) => ({ uris })),
+    photoRows: chunk(galleryImages, PHOTOS_PER_ROW).map((rowImages) => ({ rowImages })),
   };
   return Mustache.render(REPORT_TEMPLATE, view, REPORT_PARTIALS);
 }

@@ -7,11 +7,11 @@ import { listPhotosCoverFirst } from './visitContents';
 
 // About 200 dots per inch at the printed sizes.
 const COVER_EDGE_PX = 1400;
-const GALLERY_EDGE_PX = 700;
+const GALLERY_EDGE_PX = 800;
 
 export interface ReportPhotos {
   /** Starts with the cover. iOS prints no image that is referenced by a file URI. */
-  dataUris: string[];
+  images: { dataUri: string; aspectRatio: number }[];
   /** The photos that are not on this phone, or cannot be read. */
   missingCount: number;
 }
@@ -33,14 +33,14 @@ export async function loadReportPhotos(
   );
 
   const photos = listPhotosCoverFirst(search, visit);
-  const dataUris: string[] = [];
+  const images: ReportPhotos['images'] = [];
   // One at a time, because each photo is decoded in full.
-  for (const { localUri, thumbnailUri } of photos) {
+  for (const { localUri, thumbnailUri, width, height } of photos) {
     if (signal.aborted) break;
     const path = localUri ?? thumbnailUri;
-    const maxEdgePx = dataUris.length === 0 ? COVER_EDGE_PX : GALLERY_EDGE_PX;
+    const maxEdgePx = images.length === 0 ? COVER_EDGE_PX : GALLERY_EDGE_PX;
     const dataUri = path && (await photoFiles.readAsDataUri(path, maxEdgePx).catch(() => null));
-    if (dataUri) dataUris.push(dataUri);
+    if (dataUri) images.push({ dataUri, aspectRatio: width / height });
   }
-  return { dataUris, missingCount: photos.length - dataUris.length };
+  return { images, missingCount: photos.length - images.length };
 }

@@ -29,7 +29,7 @@ export const REPORT_STYLES = `
   .columns > * { flex: 1; }
 
   header { overflow: hidden; border-radius: 16px; }
-  header img { width: 100%; height: 290px; }
+  header img { width: 100%; height: 340px; }
   .banner {
     display: flex;
     align-items: flex-end;
@@ -95,6 +95,7 @@ export const REPORT_STYLES = `
   ul { display: flex; flex-wrap: wrap; gap: 6px; list-style: none; }
   li { padding: 4px 10px; border-radius: 8px; background: ${COLORS.warningContainer}; color: ${COLORS.warning}; }
 
-  .photos { display: flex; justify-content: space-between; margin-bottom: 12px; }
-  .photos img { width: calc(50% - 6px); height: 220px; border-radius: 12px; }
+  .photos { display: flex; align-items: flex-start; gap: 12px; margin-bottom: 12px; }
+  .photos img { width: 0; border-radius: 12px; }
+  .photos img:only-child { max-width: calc(50% - 6px); }
 `;

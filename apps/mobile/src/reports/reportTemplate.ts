@@ -6,7 +6,7 @@ const STAR_PATH = 'm12 2 3.1 6.3 6.9 1-5 4.9 1.2 6.8-6.2-3.2L5.8 21 7 14.2 2 9.3
 export const REPORT_PARTIALS = {
   fact: `
     <div class="fact{{#isTotal}} total{{/isTotal}}">
-      <dt>{{label}}{{#caption}} <small>{{caption}}</small>{{/caption}}</dt>
+      <dt>{{label}}{{#caption}} <small>({{caption}})</small>{{/caption}}</dt>
       <dd{{#energyColors}} class="energy" style="background: {{background}}; color: {{foreground}}"{{/energyColors}}>{{value}}</dd>
     </div>`,
 
@@ -45,7 +45,7 @@ export const REPORT_TEMPLATE = `<!doctype html>
 </head>
 <body>
   <header>
-    {{#coverUri}}<img src="{{coverUri}}" alt="">{{/coverUri}}
+    {{#cover}}<img src="{{dataUri}}" alt="">{{/cover}}
     <div class="banner">
       <div class="title">
         <p>{{labels.report}}</p>
@@ -102,7 +102,12 @@ export const REPORT_TEMPLATE = `<!doctype html>
   {{#photoRows.length}}
   <section>
     <h2>{{labels.photos}}</h2>
-    {{#photoRows}}<div class="photos unbroken">{{#uris}}<img src="{{.}}" alt="">{{/uris}}</div>{{/photoRows}}
+    {{! Widths in proportion to the aspect ratios give a row one height, without cropping. }}
+    {{#photoRows}}
+    <div class="photos unbroken">
+      {{#rowImages}}<img src="{{dataUri}}" alt="" style="flex-grow: {{aspectRatio}}">{{/rowImages}}
+    </div>
+    {{/photoRows}}
   </section>
   {{/photoRows.length}}
   {{#labels.missingPhotos}}<section><small>{{.}}</small></section>{{/labels.missingPhotos}}

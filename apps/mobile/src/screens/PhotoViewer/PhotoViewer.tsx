@@ -40,6 +40,7 @@ export const PhotoViewer = observer(function PhotoViewer({
   const isZoomed = zoomedPageKey === pageKey;
   if (zoomedPageKey !== null && !isZoomed) setZoomedPageKey(null);
   const shownPhoto = photos[shownIndex];
+  const photoNumber = shownIndex + 1;
   const photoCount = photos.length;
   const safeAreaPadding = {
     paddingTop: insets.top + SPACING.xs,
@@ -48,11 +49,9 @@ export const PhotoViewer = observer(function PhotoViewer({
   };
 
   function renderPhoto(photo: LocalPhoto, index: number): ReactElement {
-    const photoNumber = index + 1;
     return (
       <ZoomablePhoto
         photo={photo}
-        label={t`Photo ${photoNumber} of ${photoCount}`}
         viewport={{ width, height }}
         isZoomed={isZoomed && index === shownIndex}
         onZoomChange={(hasZoom) => setZoomedPageKey(hasZoom ? pageKey : null)}
@@ -63,7 +62,12 @@ export const PhotoViewer = observer(function PhotoViewer({
   return (
     <View style={[styles.screen, safeAreaPadding]}>
       {shownPhoto && (
-        <View style={StyleSheet.absoluteFill}>
+        <View
+          accessible
+          role="img"
+          aria-label={t`Photo ${photoNumber} of ${photoCount}`}
+          style={StyleSheet.absoluteFill}
+        >
           <PhotoPager
             photos={photos}
             index={shownIndex}

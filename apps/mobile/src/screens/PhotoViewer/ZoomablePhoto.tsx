@@ -19,7 +19,6 @@ const MAX_TAP_DISTANCE = 24;
 
 interface ZoomablePhotoProps {
   photo: LocalPhoto;
-  label: string;
   viewport: Size;
   /** While true, a drag moves the photo. Setting it to false zooms out. */
   isZoomed: boolean;
@@ -28,7 +27,6 @@ interface ZoomablePhotoProps {
 
 export function ZoomablePhoto({
   photo,
-  label,
   viewport,
   isZoomed,
   onZoomChange,
@@ -86,13 +84,7 @@ export function ZoomablePhoto({
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[viewport, styles.frame]}>
         <Animated.View style={zoomStyle}>
-          <VisitPhoto
-            isFullResolution
-            photo={photo}
-            label={label}
-            contentFit="contain"
-            style={viewport}
-          />
+          <VisitPhoto isFullResolution photo={photo} contentFit="contain" style={viewport} />
         </Animated.View>
       </View>
     </GestureDetector>

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Visit } from '@property-visit-notes/domain';
 import House from 'lucide-react-native/icons/house';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,8 @@ export const CONTENT_OVERLAP = SPACING.xl;
 const ASPECT_RATIO = 3 / 2;
 const MAX_PHOTO_HEIGHT = 360;
 const PLACEHOLDER_HEIGHT = 160;
+/** Keeps the photo from dimming at the start of a swipe. */
+const PRESS_FEEDBACK_DELAY_MS = 130;
 
 interface Size {
   width: number;
@@ -47,21 +49,8 @@ export function PhotoCarousel({ visit, photos, size }: PhotoCarouselProps): Reac
   const [shownIndex, setShownIndex] = usePhotoIndex(photos);
   const shownPhoto = photos[shownIndex];
   const photoCount = photos.length;
-
-  function renderPhoto(photo: LocalPhoto, index: number): ReactElement {
-    const photoNumber = index + 1;
-    return (
-      <Touchable
-        aria-label={t`Open photo ${photoNumber} of ${photoCount}`}
-        disabled={index !== shownIndex}
-        onPress={() =>
-          navigation.push(`/searches/${visit.searchId}/visits/${visit.id}/photos?index=${index}`)
-        }
-      >
-        <VisitPhoto photo={photo} style={size} />
-      </Touchable>
-    );
-  }
+  const photoNumber = shownIndex + 1;
+  const viewerPath = `/searches/${visit.searchId}/visits/${visit.id}/photos?index=${shownIndex}`;
 
   if (!shownPhoto) {
     return (
@@ -72,13 +61,19 @@ export function PhotoCarousel({ visit, photos, size }: PhotoCarouselProps): Reac
   }
   return (
     <View style={[styles.frame, size]}>
-      <PhotoPager
-        photos={photos}
-        index={shownIndex}
-        onIndexChange={setShownIndex}
-        size={size}
-        renderPhoto={renderPhoto}
-      />
+      <Touchable
+        unstable_pressDelay={PRESS_FEEDBACK_DELAY_MS}
+        aria-label={t`Open photo ${photoNumber} of ${photoCount}`}
+        onPress={() => navigation.push(viewerPath)}
+      >
+        <PhotoPager
+          photos={photos}
+          index={shownIndex}
+          onIndexChange={setShownIndex}
+          size={size}
+          renderPhoto={(photo) => <VisitPhoto photo={photo} style={size} />}
+        />
+      </Touchable>
       <PhotoUploadBadge photo={shownPhoto} style={[styles.overlay, styles.uploadState]} />
       {photoCount > 1 && (
         <Badge

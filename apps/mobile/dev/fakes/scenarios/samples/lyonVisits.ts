@@ -38,6 +38,7 @@ export function buildLyonVisits({ selectText, getDateTime }: SampleContext): Sam
     },
     {
       id: 'vitton',
+      checklist: { damp: 'passed', cracks: 'passed', windows: 'failed', noise: 'failed' },
       createdBy: 'alex',
       addressLabel: 'Cours Vitton, Brotteaux',
       price: 368_000,
