@@ -1,5 +1,5 @@
 import { type CategoryPatterns, findCategory, findNearestCategory, type Mention } from './mentions';
-import { joinPatterns, matchAny, matchWords } from './patterns';
+import { excludePrefixes, excludeSuffixes, joinPatterns, matchAny, matchWords } from './patterns';
 
 /** What an amount pays for. A `netPrice` excludes the agency's fees. */
 export type AmountRole = 'price' | 'netPrice' | 'rent' | 'charges' | 'other' | 'unlabelled';
@@ -24,7 +24,11 @@ const PRICE_LABEL = matchAny(
 const RENT_LABEL = matchWords('loyer|rent');
 /** "provision sur charges", but not "charges comprises" or "a la charge de". */
 const CHARGES_LABEL = matchWords(
-  /(?<!(?:hors|sans|avec|toutes|honoraires|loyer et|loyer \+) )charges(?! (?:non )?(?:compr|incl|locataire|acquereur))/,
+  joinPatterns(
+    excludePrefixes(/(?:hors|sans|avec|toutes|honoraires|loyer et|loyer \+) /),
+    'charges',
+    excludeSuffixes(/ (?:non )?(?:compr|incl|locataire|acquereur)/),
+  ),
   /(?:service|maintenance|de|sur|pour) charge|charge(?= ?:| mensuelle| annuelle| de copro)/,
   /provisions?|quote[- ]part|budget previsionnel|frais de (?:copropriete|condo)/,
   /(?:hoa|condo|strata|maintenance) (?:fees?|dues)|hoa|maintenance(?= ?:)/,
@@ -41,18 +45,23 @@ const FINANCING_LABEL = matchWords(
   'mensualites?|credit|pret|emprunt|apport|financement|financer|revenus?|rapport|rentabilite',
   'mortgage|(?:re)?payments?|income|salary|earn(?:ings?)?|z?estimate|yield|value',
 );
-/** "prix au m2", "ancien prix", "loyer de reference majore", "actuellement loue". */
+/** "prix au m2", "ancien prix", "loyer de reference majore". */
 const OTHER_PRICE_LABEL = matchWords(
   /(?:prix|loyer|price) ?(?:au|du|par|per|\/) ?(?:m2|metre|sq\w{0,4})/,
   /(?:prix|loyer) (?:moyen|median|bas|haut|initial|actuel|estime|potentiel|de reference)/,
   /ancien prix|baisse de(?: prix de)?(?= $)|complement de loyer|(?:average|sold|original) price/,
-  /(?<!je |particulier |vendue? |^)louee?s?|(?:currently|tenanted|let) at|was|reduced (?:by|from)|sold/,
-  /achiev(?:e|es|ing)|generat(?:e|es|ing)|producing|paying|rented|an offer of/,
-  /(?:potential|estimated|expected|current) rent(?:al)?|(?:de|se|le) louer|locati(?:f|ve) (?:estimee?|de)/,
+  /was|reduced (?:by|from)|sold|an offer of/,
+);
+/** What a buyer would receive from a tenant: "actuellement loue", "currently achieving". */
+const RENTAL_INCOME_LABEL = matchWords(
+  joinPatterns(excludePrefixes(/^|je |particulier |vendue? /), 'louee?s?'),
+  /(?:de|se|le) louer|locati(?:f|ve) (?:estimee?|de)/,
+  /(?:currently|tenanted|let) at|(?:achiev|generat)(?:e|es|ing)|producing|paying|rented/,
+  /(?:potential|estimated|expected|current) rent(?:al)?/,
 );
 
 const ROLES_BY_LABEL: CategoryPatterns<AmountRole> = [
-  ['other', OTHER_PRICE_LABEL],
+  ['other', matchAny(OTHER_PRICE_LABEL, RENTAL_INCOME_LABEL)],
   ['netPrice', FEES_EXCLUDED],
   ['price', PRICE_LABEL],
   ['charges', CHARGES_LABEL],
@@ -79,11 +88,12 @@ const SALES_PHRASE = matchAny(
   /^(?:simule|estime|finance|calcul|get ).{0,45}\n/,
 );
 
+const EXTRA = /parking|garage|box|cave|stationnement/;
 /** "possibilite de garage pour 20 000 €", "parking en sus : 80 €", "box 90 €". */
 const OPTIONAL_EXTRA = matchAny(
-  /(?:possibilite|option).{0,50}(?:parking|garage|box|cave|stationnement)/,
-  /(?:parking|garage|box|cave|stationnement).{0,40}(?:en sus|option|supplement|possible|extra|additional)/,
-  /^\W{0,3}(?:une? )?(?:parking|garage|box|cave)(?: ?:)? $/,
+  joinPatterns(/(?:possibilite|option).{0,50}/, EXTRA),
+  joinPatterns(EXTRA, /.{0,40}(?:en sus|option|supplement|possible|extra|additional)/),
+  joinPatterns(/^\W{0,3}(?:une? )?/, EXTRA, /(?: ?:)? $/),
 );
 /** The start of a label that belongs to the previous amount: "50 € de charges, soit ". */
 const PREVIOUS_AMOUNT_SUFFIX = /^ (?:de )?(?:provisions? (?:sur|pour|de) )?charges?,? (?:soit|=)/;

@@ -3,7 +3,16 @@ import { round } from 'es-toolkit';
 import { parseNumber } from '../parseNumber';
 import { type AmountRole, findAmountRole } from './amountRole';
 import { type CategoryPatterns, findCategory, findMentions, type Mention } from './mentions';
-import { captureGroup, joinPatterns, matchAny, matchWords, NUMBER, NUMBER_START } from './patterns';
+import {
+  captureGroup,
+  excludePrefixes,
+  joinPatterns,
+  matchAny,
+  matchWords,
+  NUMBER,
+  NUMBER_START,
+  repeatPattern,
+} from './patterns';
 
 type Period = 'week' | 'month' | 'quarter' | 'halfYear' | 'year';
 
@@ -57,9 +66,14 @@ const PERIODS: CategoryPatterns<Period> = [
   ['quarter', matchWords('trim(?:estre)?|trimestriel(?:le)?s?|quarter(?:ly)?')],
   ['year', matchWords(/an|annee|annuel(?:le)?s?|year(?:ly)?|annum|annual(?:ly)?|p[./]?a|yr/)],
 ];
+const AMOUNT_QUALIFIER = matchAny(
+  /cc|hc|ttc|environ|env\./,
+  /charges comprises|hors charges|de charges(?: de copro\w{0,6})?/,
+);
 /** The word that may name a period after an amount: "/mois", " cc par mois", " pcm". */
 const PERIOD_SUFFIX = joinPatterns(
-  /^(?: ?(?:cc|hc|ttc|environ|env\.|charges comprises|hors charges|de charges(?: de copro\w{0,6})?))?/,
+  /^/,
+  repeatPattern(joinPatterns(/ ?/, AMOUNT_QUALIFIER), 1),
   matchAny(
     joinPatterns(/ (?:every |per )?/, HALF_YEAR),
     /\s?(?:\/|par |per |a |l') ?(?:calendar )?[a-z]{2,9}/,
@@ -67,9 +81,14 @@ const PERIOD_SUFFIX = joinPatterns(
     / \(?(?:mois|(?:mensuel|annuel|trimestriel)\w{0,3}|[a-z]{4,7}ly)\b/,
   ),
 );
-/** The words that may name a period in a label: "charges annuelles", not "regularisation annuelle". */
-const PERIOD_LABEL =
-  /(?<!(?:regularisation|regul\.?|revision) )(?:mensuel|annuel|(?:tri|se)mestriel|annual)\w{0,3}|monthly|(?:\/|par |per ) ?\w{2,9}/;
+/** A period in a label: "charges annuelles", "charges/an", not "regularisation annuelle". */
+const PERIOD_LABEL = matchAny(
+  joinPatterns(
+    excludePrefixes(/(?:regularisation|regul\.?|revision) /),
+    /(?:mensuel|annuel|trimestriel|semestriel|annual|monthly)\w{0,3}/,
+  ),
+  /(?:\/|par |per ) ?\w{2,9}/,
+);
 
 function findPeriod({ label, textAfter }: Mention): Period | undefined {
   const [suffixWords = ''] = PERIOD_SUFFIX.exec(textAfter) ?? [];

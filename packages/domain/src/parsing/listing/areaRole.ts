@@ -1,5 +1,5 @@
 import { type CategoryPatterns, findCategory, findNearestCategory, type Mention } from './mentions';
-import { joinPatterns, matchAny, matchWords } from './patterns';
+import { excludeSuffixes, joinPatterns, matchAny, matchWords } from './patterns';
 import { ANNEX, DWELLING, POSSIBILITY } from './vocabulary';
 
 /** What an area measures. `overall` is the whole dwelling, less surely than `living`. */
@@ -13,12 +13,16 @@ const FRENCH_PART = matchWords(
   /(?<!\d )piece|pieces (?:de vie|a vivre)/,
 );
 const ENGLISH_PART = matchWords(
-  '(?:plot|land|lot|garden|terrace|balcony|courtyard|yard|kitchen|lounge|room)s?|grounds|conservatory',
+  '(?:plot|land|lot|garden|terrace|balcony|courtyard|yard|kitchen|lounge|room)s?',
+  'grounds|conservatory',
 );
 const PART = matchAny(FRENCH_PART, ENGLISH_PART, ANNEX, matchWords('bedrooms?'));
 /** "avec un pigeonnier de ": a part that `PART` does not list. */
-const UNKNOWN_PART =
-  /\b(?:avec|et) (?:d')?(?:une?|son|sa) (?!(?:\w{1,9} )?(?:surface|superficie))(?:[a-z-]{1,15} ){1,2}(?:de|d'environ) $/;
+const UNKNOWN_PART = joinPatterns(
+  /\b(?:avec|et) (?:d')?(?:une?|son|sa) /,
+  excludeSuffixes(/(?:\w{1,9} )?(?:surface|superficie)/),
+  /(?:[a-z-]{1,15} ){1,2}(?:de|d'environ) $/,
+);
 const LIVING_AREA = matchWords(
   'habitables?|hab|carrez|boutin|(?:living|floor|internal) (?:area|space)|accommodation',
 );

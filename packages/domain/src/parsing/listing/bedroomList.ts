@@ -1,47 +1,10 @@
-import { maxBy, sortBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
-import { type Count, parseCount } from './counts';
-import { findMentions, type Mention } from './mentions';
-import { ORDINAL, parseOrdinal } from './ordinals';
-import { captureGroup, joinPatterns, matchAny } from './patterns';
-import { ADDITIONAL, LEVEL, POSSIBILITY, ROOM_ADJECTIVE } from './vocabulary';
+import { type Entry, findEntries } from './bedroomEntries';
+import type { Count } from './counts';
+import { joinPatterns } from './patterns';
+import { ADDITIONAL, LEVEL } from './vocabulary';
 
-/** One or more bedrooms that a description names. */
-interface Entry extends Mention {
-  value: number;
-  /** True when `value` is a rank, as in "troisieme chambre", and not a quantity. */
-  isOrdinal?: boolean;
-}
-
-const ADJECTIVES = `(?:${ROOM_ADJECTIVE.source} ){0,2}`;
-/** "une deuxieme chambre", "bedroom two", "master bedroom", and the "chambre" of a list of rooms. */
-const SINGLE_BEDROOM = matchAny(
-  joinPatterns(
-    /\b/,
-    captureGroup('ordinal', ORDINAL),
-    ' ',
-    ADJECTIVES,
-    /(?:chambre|suite|bedroom)\b/,
-  ),
-  joinPatterns(
-    /(?<=\n|[,.:|-] )(?:chambre|bedroom) /,
-    captureGroup('number', /[1-9]|one|two|three|four|five|six/),
-    /\b(?![.,']\d| ?(?:m2?|x)\b| bath)/,
-  ),
-  /\ba (?:\w{1,12} )?(?:master|main|principal) bedroom/,
-  captureGroup('mainBedroom', /\b(?:master|main|principal) bedroom|\bla chambre principale/),
-  joinPatterns(
-    /\b(?<=\n|[,:;|] ?|\s- ?|\bet |\ba )|\b(?<=\bet la )(?=suite)/,
-    ADJECTIVES,
-    /(?:chambre|suite parentale|bedroom)\b(?!\(s\)| ?\/| ou | possible)/,
-  ),
-);
-
-/** "4 chambres dont une suite", "3 chambres : une chambre sur rue": already counted. */
-const SUBSET_PREFIX =
-  /\b(?:dont|including|parmi)\b[^,.;)\n]{0,60}$|(?:chambres|bedrooms)(?: ?: | \(| avec | with )$/;
-/** "un bureau ou une chambre" */
-const ALTERNATIVE_PREFIX = /\b(?:ou|or|faire|office de) (?:une |a )?$/;
 /** "deux autres chambres", "une chambre supplementaire" */
 const ADDITIONAL_ENTRY = joinPatterns(/^(?:\w{1,12} ){1,3}/, ADDITIONAL);
 /** "2 chambres en bas", "2 chambres a l'etage" */
@@ -50,26 +13,6 @@ const LEVEL_SUFFIX = joinPatterns(/^ (?:au |a l'|en )?/, LEVEL);
 const OTHER_ROOM = /\b(?:entree|sejour|salon|cuisine|piece de vie|hall|lounge|kitchen)\b/;
 /** The end of a sentence, the start of a sublist, or a line too long to be a list item. */
 const LIST_END = /[.!]\s|\bdont\b|\n[^]{100}/;
-
-function parseSingleBedroom(mention: Mention): Entry {
-  const { ordinal, number, mainBedroom } = mention.groups;
-  if (ordinal !== undefined) return { ...mention, value: parseOrdinal(ordinal), isOrdinal: true };
-  if (number !== undefined) return { ...mention, value: parseCount(number), isOrdinal: true };
-  return { ...mention, value: 1, isOrdinal: mainBedroom !== undefined };
-}
-
-function isSubset({ textBefore, value }: Entry, previousEntries: Entry[]): boolean {
-  return SUBSET_PREFIX.test(textBefore) && previousEntries.some((entry) => entry.value > value);
-}
-
-function findEntries(text: string, counts: Count[]): Entry[] {
-  const singleBedrooms = findMentions(text, SINGLE_BEDROOM)
-    .filter(({ label }) => !POSSIBILITY.test(label))
-    .map(parseSingleBedroom);
-  return sortBy<Entry>([...counts, ...singleBedrooms], ['index'])
-    .filter(({ textBefore }) => !ALTERNATIVE_PREFIX.test(textBefore))
-    .filter((entry, index, entries) => !isSubset(entry, entries.slice(0, index)));
-}
 
 function sumEntries(entries: Entry[]): number {
   return entries.reduce(
@@ -124,7 +67,7 @@ function isRepetition(entries: Entry[], roomCount: number | undefined): boolean 
   return entries.every(({ value, textBefore }) => value > 1 && !LEVEL.test(textBefore));
 }
 
-/** Returns the number of bedrooms of a description that names them in one or several places. */
+/** Returns the number of bedrooms of a description that has one or more entries. */
 export function findListedBedrooms(
   text: string,
   counts: Count[],

@@ -6,6 +6,7 @@ import {
   matchAny,
   matchWords,
   NUMBER_START,
+  repeatPattern,
 } from './patterns';
 import { POSSIBILITY, ROOM_ADJECTIVE } from './vocabulary';
 
@@ -44,7 +45,7 @@ const NUMBER_THEN_NOUN = joinPatterns(
   NUMBER_START,
   captureGroup('leadingNumber', matchAny(DIGITS, ...NUMBER_WORDS)),
   /[ -]?|(?<=(?:^|\n)\d{1,2})(?<!(?:etage|surface)\n\d{1,2})\n/,
-  captureGroup('adjectives', `(?:${ROOM_ADJECTIVE.source},? ){0,3}`),
+  captureGroup('adjectives', repeatPattern(joinPatterns(ROOM_ADJECTIVE, /,? /), 3)),
   captureGroup('trailingNoun', NOUN),
 );
 /** "pieces : 3", "nombre de chambres\n2", "bedrooms\n×3", but not "chambre 12 m2". */

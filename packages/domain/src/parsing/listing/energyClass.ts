@@ -2,9 +2,13 @@ import { ENERGY_CLASSES, type EnergyClass } from '../../entities/visit';
 import { findMentions, type Mention } from './mentions';
 import { captureGroup, joinPatterns, matchAny, matchWords } from './patterns';
 
+const RATING_NOUN = matchAny(
+  'classe|classement|categorie|etiquette|note|indice|valeur',
+  'performance|consommation|bilan|diagnostic',
+);
 const ENERGY_LABEL = matchWords(
   'dpe|epc|peb|cecb|ber',
-  /(?:classe|classement|etiquette|performance|consommation|bilan|valeur|note|indice|diagnostic|categorie) (?:d')?(?:energie|energetique)/,
+  joinPatterns(RATING_NOUN, / (?:d')?(?:energie|energetique)/),
   /energy (?:efficiency |performance )?(?:rating|class|certificate)|energie(?= ?:)/,
 );
 /** What may stand before the letter: " : classe ", " rating - ", " (185 kwh/m2/an) ". */

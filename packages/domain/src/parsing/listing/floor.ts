@@ -2,6 +2,7 @@ import { findMentions, type Mention } from './mentions';
 import { ORDINAL, parseOrdinal } from './ordinals';
 import {
   captureGroup,
+  excludePrefixes,
   FIELD_SEPARATOR,
   joinPatterns,
   matchAny,
@@ -14,7 +15,9 @@ const GROUND_FLOOR = /rdc|rdj|rez[- ]de[- ](?:chaussee?|jardin)/;
 
 /** "etage 2/5", "etage : 3", but not "a l'etage 3 chambres" or "etage : 3 chambres". */
 const FLOOR_FIELD = joinPatterns(
-  /\b(?<!l'|d'|\d(?:e|eme|er|st|nd|rd|th) |premier |ieme |first |second |ground )(?:etage(?: de votre bien| du bien)?|floor)/,
+  /\b(?=etage|floor)/,
+  excludePrefixes(/[ld]'/, joinPatterns(matchAny(ORDINAL, 'ground'), ' ')),
+  /etage(?: de votre bien| du bien)?|floor/,
   FIELD_SEPARATOR,
   captureGroup('floor', matchAny(/-?\d{1,3}/, GROUND_FLOOR)),
   /(?:er|eme|e)?(?=$|\n| ?[/|(-]|[,.](?!\d)| (?:sur|of|avec|sans)\b| [a-z]{3,12} ?:)/,
@@ -38,7 +41,7 @@ const OTHER_SUBJECT = matchAny(
       ANNEX,
       matchWords(
         '(?<!(?:proches?|des|tous) )commerces?|gardien|velos?|de service|de bonne|une chambre',
-        '(?:espaces|parties) commun(?:e?s)|laverie|hall|locaux',
+        '(?:espaces|parties) commune?s|laverie|hall|locaux',
         'entrance|gym|concierge|shops?|storage',
       ),
     ),
@@ -66,7 +69,7 @@ function isEntranceLevel(phrase: Mention): boolean {
   );
 }
 
-/** Returns the floor of an apartment. The floors that a house's listing names are its own levels. */
+/** Returns the floor of an apartment. The floors in a house's listing are its own levels. */
 export function findFloor(text: string): number | undefined {
   const dwellingType = findDwellingType(text);
   if (dwellingType === 'house') return undefined;

@@ -1,6 +1,6 @@
 import type { ListingType } from '../../entities/visit';
 import type { Amount } from './amounts';
-import { joinPatterns, matchAny, matchWords } from './patterns';
+import { excludePrefixes, excludeSuffixes, joinPatterns, matchAny, matchWords } from './patterns';
 import { findSalePrice, MAX_MONTHLY_RENT } from './price';
 import { findRent, isExplicitRent } from './rent';
 import { DWELLING } from './vocabulary';
@@ -17,10 +17,18 @@ const SALE_WORDS = matchAny(
   matchWords("a vendre|a la vente|a l'achat|en vente|vends?|for sale"),
   joinPatterns(matchWords('vente|achat'), TITLE_SUBJECT),
 );
+/** "flat to let", but neither "buy to let" nor "to let in the light". */
+const TO_LET = joinPatterns(
+  excludePrefixes(/buy[- ]/),
+  'to let',
+  excludeSuffixes(/ out| you| in (?:the |natural )?light| in (?:plenty|lots)/),
+);
 const RENT_WORDS = matchAny(
   joinPatterns(/^location/, FRENCH_TITLE_REST),
   matchWords(
-    'a louer|(?:propos\\w{1,3}|disponible) (?:a la|en) location|[tf]\\d en location|je loue|to rent|(?<!buy[- ])to let(?! (?:out|you|in (?:the |natural )?light|in (?:plenty|lots)))|for rent',
+    'a louer|je loue|to rent|for rent',
+    /(?:propos\w{1,3}|disponible|[tf]\d) (?:a la|en) location/,
+    TO_LET,
   ),
   joinPatterns(/(?<!(?:ideal|pour|en|la|de|une) )\b(?:location|loue)/, TITLE_SUBJECT),
 );

@@ -33,7 +33,9 @@ function extractLabel(textBefore: string, previousMentionDistance: number): stri
 export function findMentions(text: string, pattern: RegExp): Mention[] {
   const mentions: Mention[] = [];
   let previousEndIndex = 0;
-  for (const match of text.matchAll(new RegExp(pattern, 'g'))) {
+  // `matchAll` copies its pattern, and some Hermes versions drop the group names of a copy.
+  const scanner = new RegExp(pattern.source, 'g');
+  for (let match = scanner.exec(text); match !== null; match = scanner.exec(text)) {
     const endIndex = match.index + match[0].length;
     const textBefore = text.slice(Math.max(match.index - CONTEXT_LENGTH, 0), match.index);
     mentions.push({

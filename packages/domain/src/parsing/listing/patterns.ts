@@ -23,6 +23,21 @@ export function matchWords(...parts: PatternPart[]): RegExp {
   return joinPatterns(/\b/, matchAny(...parts), /\b/);
 }
 
+/** Returns a pattern that matches `part` 0 to `maxCount` times. */
+export function repeatPattern(part: PatternPart, maxCount: number): RegExp {
+  return new RegExp(`(?:${getSource(part)}){0,${maxCount}}`);
+}
+
+/** Returns a lookbehind that fails after one of `parts`. */
+export function excludePrefixes(...parts: PatternPart[]): RegExp {
+  return new RegExp(`(?<!${matchAny(...parts).source})`);
+}
+
+/** Returns a lookahead that fails before one of `parts`. */
+export function excludeSuffixes(...parts: PatternPart[]): RegExp {
+  return new RegExp(`(?!${matchAny(...parts).source})`);
+}
+
 /** Excludes a digit that continues a word or another number: "t3", "2/5", "3.5". */
 export const NUMBER_START = /\b(?<!\d[.,'/])/;
 

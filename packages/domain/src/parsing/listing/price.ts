@@ -1,7 +1,7 @@
 import type { Amount } from './amounts';
 import { DWELLING } from './vocabulary';
 
-/** Above this value, an amount without a period is a sale price even if the text does not say so. */
+/** Above this value, an amount without a period is a sale price, even without a label. */
 export const MAX_MONTHLY_RENT = 20_000;
 const MIN_SALE_PRICE = 5_000;
 /** An amount that starts before this index is in the title. */

@@ -1,13 +1,14 @@
 import type { Amount } from './amounts';
 import { type CategoryPatterns, findCategory } from './mentions';
-import { joinPatterns, matchWords } from './patterns';
+import { excludeSuffixes, joinPatterns, matchWords } from './patterns';
 import { MAX_MONTHLY_RENT, MIN_UNLABELLED_RENT } from './price';
 
 const MIN_RENT = 50;
 
 const CHARGES_INCLUDED = matchWords(
   /t?cc|c\.c|charges? (?:comprises?|incluses?|comp)|charges sont (?:comprises|incluses)/,
-  /(?:bills|utilities) (?:are )?(?:included|inclusive|inc)|(?:including|inclusive of) (?:all )?bills/,
+  /(?:bills|utilities) (?:are )?(?:included|inclusive|inc)/,
+  /(?:including|inclusive of) (?:all )?bills/,
 );
 /** The value of a field: "bills included: no". */
 const NEGATIVE_ANSWER = /\W{1,3}non?(?=$|[\n.,])/;
@@ -18,7 +19,7 @@ const CHARGES_EXCLUDED = matchWords(
 );
 const INCLUSION_BY_WORDS: CategoryPatterns<boolean> = [
   [false, CHARGES_EXCLUDED],
-  [true, joinPatterns(CHARGES_INCLUDED, `(?!${NEGATIVE_ANSWER.source})`)],
+  [true, joinPatterns(CHARGES_INCLUDED, excludeSuffixes(NEGATIVE_ANSWER))],
 ];
 /** After a rent: "700 € + 50 € de charges", "750 € dont 50 € de charges". */
 const INCLUSION_BY_SUFFIX: CategoryPatterns<boolean> = [
@@ -54,8 +55,8 @@ export function isExplicitRent(amount: Amount): boolean {
 }
 
 function isPossibleRent({ role, period, value }: Amount): boolean {
-  if (value < (role === 'unlabelled' && period !== 'week' ? MIN_UNLABELLED_RENT : MIN_RENT))
-    return false;
+  const minValue = role === 'unlabelled' && period !== 'week' ? MIN_UNLABELLED_RENT : MIN_RENT;
+  if (value < minValue) return false;
   if (period === 'year' || period === 'quarter') return role === 'rent';
   return value <= MAX_MONTHLY_RENT && ['rent', 'price', 'unlabelled'].includes(role);
 }
