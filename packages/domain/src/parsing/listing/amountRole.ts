@@ -21,7 +21,7 @@ const PRICE_LABEL = matchAny(
   matchWords('prix|price|offers|oiro|oieo|a vendre|for sale'),
   /charge (?:du )?vendeur/,
 );
-const RENT_LABEL = matchWords('loyer|rent');
+const RENT_LABEL = matchWords('loyers?|rent');
 /** "provision sur charges", but not "charges comprises" or "a la charge de". */
 const CHARGES_LABEL = matchWords(
   joinPatterns(

@@ -61,8 +61,10 @@ function findEnumeratedTotal(
 }
 
 /** True when equal `entries` name the same bedrooms: added up, they would leave no living room. */
-function isRepetition(entries: Entry[], roomCount: number | undefined): boolean {
+function isRepetition(text: string, entries: Entry[], roomCount: number | undefined): boolean {
   if (new Set(entries.map(({ value }) => value)).size > 1) return false;
+  const isOneSentence = !/[.!\n]/.test(text.slice(entries[0]?.index, entries.at(-1)?.index));
+  if (isOneSentence) return false;
   if (roomCount !== undefined) return sumEntries(entries) >= roomCount;
   return entries.every(({ value, textBefore }) => value > 1 && !LEVEL.test(textBefore));
 }
@@ -82,6 +84,6 @@ export function findListedBedrooms(
   if (summary !== undefined) return summary;
   const isFirstLargest = details.every(({ value }) => value <= first.value);
   if (isFirstLargest && isIntroduction(text, first)) return first.value;
-  const repeatedCount = isRepetition(entries, roomCount) ? first.value : undefined;
+  const repeatedCount = isRepetition(text, entries, roomCount) ? first.value : undefined;
   return findEnumeratedTotal(text, entries, roomCount) ?? repeatedCount;
 }

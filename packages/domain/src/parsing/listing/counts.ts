@@ -64,7 +64,7 @@ const COUNT = matchAny(NUMBER_THEN_NOUN, NOUN_THEN_NUMBER);
 
 /** The start of a range: "2 ou 3 chambres", "du studio au 5 pieces". */
 const RANGE_START =
-  /(?:\b\d|deux|trois|quatre|two|three|four)(?: (?:a|ou|to|or) |[-/]| \/ )$|\bdu \w{1,6} au $/;
+  /(?:\b\d|deux|trois|quatre|one|two|three|four)(?: (?:a|ou|et|to|or|and|&) |[-/]| \/ )$|\bdu \w{1,6} au $/;
 const POSSIBILITY_SUFFIX = /^ (?:possibles?|potentielles?|a (?:creer|amenager))/;
 
 /** Parses digits or a word of `NUMBER_WORDS`. */

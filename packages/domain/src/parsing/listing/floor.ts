@@ -27,7 +27,7 @@ const FLOOR_PHRASE = joinPatterns(
   NUMBER_START,
   captureGroup('floor', matchAny(ORDINAL, GROUND_FLOOR, 'ground', /(?<=\bau )\d{1,2}/)),
   matchAny(
-    /(?: (?:et|&) (?:avant[- ])?dernier)? ?(?:etage\b|etg\b|et\.|\/\d{1,2} etages)/,
+    /(?:(?: et| &){1,2} (?:avant[- ])?derniere?)? ?(?:etage\b|etg\b|et\.|\/\d{1,2} etages)/,
     /(?: and top| \(top\))?[ -]floor\b/,
     /(?<=\bau \w{2,9}) (?:(?:avec|sans|par) asc|et dernier|sur \d|d'un immeuble|d'une residence)/,
     `(?<=${GROUND_FLOOR.source})\\b`,

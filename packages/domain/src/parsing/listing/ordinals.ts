@@ -15,8 +15,11 @@ const ORDINAL_WORDS = [
   'douzieme|twelfth',
 ].map((words) => matchWords(words));
 
-/** "4eme", "1er", "2nd", "troisieme". */
-export const ORDINAL = matchAny(/\d{1,3} ?(?:i?eme|i?ere?|em|e|°|st|nd|rd|th)/, ...ORDINAL_WORDS);
+/** "4eme", "1er", "2nd", "troisieme", and "1?" where a portal lost the superscript. */
+export const ORDINAL = matchAny(
+  /\d{1,3} ?-?(?:i?eme|i?ere?|em|e|[°?]|st|nd|rd|th)/,
+  ...ORDINAL_WORDS,
+);
 
 /** Parses a match of `ORDINAL`, or digits alone. */
 export function parseOrdinal(text: string): number {

@@ -23,6 +23,8 @@ const TYPE_CODE = joinPatterns(
 /** "tram t3", "ref. f2", "du t2 au t4". */
 const OTHER_CODE_LABEL =
   /\b(?:tram(?:way)?s?|lignes?|bus|ref|batiment|terminal|du|au)\W{1,3}$|^(?: et|,) $/;
+/** In a house's listing, "un t2" and "appartement t2" are parts of the house. */
+const UNIT_OF_HOUSE_LABEL = /appartement|studio|\bun (?:petit |beau |joli )?$/;
 
 function isTotalRoomCount({ noun, groups, label, textAfter }: Count): boolean {
   if (noun === 'piece' && SUITE_SUFFIX.test(textAfter)) return false;
@@ -38,7 +40,7 @@ function findTypeCode(text: string): Mention | undefined {
     ({ label }) =>
       !OTHER_CODE_LABEL.test(label) &&
       !POSSIBILITY.test(label) &&
-      !(isHouse && /appartement|studio/.test(label)),
+      !(isHouse && UNIT_OF_HOUSE_LABEL.test(label)),
   );
 }
 

@@ -70,6 +70,7 @@ describe('price', () => {
     ['Loyer et charges : 750 €', 750],
     ['Loyer 700 + 50 € de charges', 700],
     ['Loyer : 700€50', 700.5],
+    ['Loyers 750 euros', 750],
     ['Loyer annuel : 14 400 €', 1200],
     ['À louer. Parking en option : 80 €/mois. T2 640 €/mois', 640],
     ['Loue studio meublé 520 € par mois', 520],
