@@ -20,6 +20,12 @@ const ASYNC_TRANSACTION_RESTRICTION = {
   message: 'An async SQLite transaction commits at its first await and never rolls back.',
 };
 
+const UNAWAITED_PROPERTY_RESTRICTION = {
+  selector:
+    "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+  message: 'fc.assert returns a promise: a failing property fails its test only when awaited.',
+};
+
 const BARREL_IMPORT_RESTRICTIONS = [
   'lucide-react-native',
   '@expo-google-fonts/fraunces',
@@ -41,6 +47,7 @@ export default defineConfig(
   expoConfig,
   {
     rules: {
+      'no-restricted-syntax': ['error', UNAWAITED_PROPERTY_RESTRICTION],
       'import/order': [
         'error',
         {

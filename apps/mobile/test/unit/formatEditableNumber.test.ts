@@ -16,7 +16,7 @@ test.each([
   expect(formatEditableNumber(value, quantityType, locale)).toBe(expected);
 });
 
-test('parseNumber reads the text back as exactly the same value', () => {
+test('parseNumber reads the text back as exactly the same value', async () => {
   const values = fc.oneof(
     fc.double({ min: 0, max: MAX_PRICE, noNaN: true }),
     fc.nat(2_000_000).map((thousandths) => thousandths / 1000),
@@ -24,7 +24,7 @@ test('parseNumber reads the text back as exactly the same value', () => {
   );
   const quantityTypes = fc.constantFrom('amount', 'area', 'percent');
 
-  fc.assert(
+  await fc.assert(
     fc.property(
       values,
       quantityTypes,

@@ -67,8 +67,8 @@ const purchases = generateValidInput(feesFormSchema, {
   departmentRatePercent: fc.constantFrom(3.8, 4.5, 5),
 });
 
-test('every figure of a valid loan is finite and non-negative', () => {
-  fc.assert(
+test('every figure of a valid loan is finite and non-negative', async () => {
+  await fc.assert(
     fc.property(loans, (loan) => {
       const results = [computeLoanCosts(loan), ...computeYearlySchedule(loan)].flatMap(
         Object.values,
@@ -80,8 +80,8 @@ test('every figure of a valid loan is finite and non-negative', () => {
   );
 });
 
-test('the yearly schedule adds up to the principal and the total interest', () => {
-  fc.assert(
+test('the yearly schedule adds up to the principal and the total interest', async () => {
+  await fc.assert(
     fc.property(loans, (loan) => {
       const schedule = computeYearlySchedule(loan);
 
@@ -94,8 +94,8 @@ test('the yearly schedule adds up to the principal and the total interest', () =
   );
 });
 
-test('borrowing the whole capacity costs the maximum monthly payment', () => {
-  fc.assert(
+test('borrowing the whole capacity costs the maximum monthly payment', async () => {
+  await fc.assert(
     fc.property(borrowers, (input) => {
       const { monthlyPayment } = computeLoanCosts({
         ...input,
@@ -108,8 +108,8 @@ test('borrowing the whole capacity costs the maximum monthly payment', () => {
   );
 });
 
-test('the yields of a valid investment are finite and non-negative', () => {
-  fc.assert(
+test('the yields of a valid investment are finite and non-negative', async () => {
+  await fc.assert(
     fc.property(investments, (input) => {
       const netYield = computeNetYield({ ...input, annualCosts: input.annualCosts ?? 0 });
 
@@ -119,8 +119,8 @@ test('the yields of a valid investment are finite and non-negative', () => {
   );
 });
 
-test('every fee of a valid purchase is finite and non-negative', () => {
-  fc.assert(
+test('every fee of a valid purchase is finite and non-negative', async () => {
+  await fc.assert(
     fc.property(purchases, (purchase) => {
       expect(findInvalidResults(Object.values(computePurchaseCosts(purchase)))).toEqual([]);
     }),

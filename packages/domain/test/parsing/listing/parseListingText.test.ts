@@ -61,7 +61,7 @@ test('returns no field above the maximum length', () => {
   expect(parseListingText('T3'.padStart(MAX_LISTING_TEXT_LENGTH + 1))).toStrictEqual({});
 });
 
-test('never throws and never returns a value outside the limits of a visit', () => {
+test('never throws and never returns a value outside the limits of a visit', async () => {
   const listingSchema = visitFieldsSchema
     .extend({ currency: searchFieldsSchema.shape.currency })
     .partial()
@@ -79,7 +79,7 @@ test('never throws and never returns a value outside the limits of a visit', () 
     .array(fc.tuple(token, separator), { maxLength: 30, size: 'max' })
     .map((pairs) => pairs.flat().join(''));
 
-  fc.assert(
+  await fc.assert(
     fc.property(listingText, (text) => {
       const listing = parseListingText(text);
 
