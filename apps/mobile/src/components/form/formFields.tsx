@@ -1,5 +1,5 @@
 import type { QuantityType } from '@property-visit-notes/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { InputFormat, TextFormat } from '../../i18n/describeIssue';
 import { SegmentedControl, type SegmentedControlProps } from '../SegmentedControl';
@@ -14,6 +14,10 @@ type TextBinding = Pick<
   'value' | 'onChangeText' | 'onBlur' | 'error' | 'containerRef' | 'ref'
 >;
 type UnboundProps<Props> = Omit<Props, keyof TextBinding>;
+
+// After a failed submit, each keystroke gives every invalid field a new but equal error.
+const MemoizedTextField = memo(TextField);
+const MemoizedStepper = memo(Stepper);
 
 function useTextBinding(format?: InputFormat): TextBinding {
   const field = useFieldContext<string>();
@@ -46,7 +50,7 @@ export function FormTextField({
   ...props
 }: UnboundProps<TextFieldProps> & { format?: TextFormat }): ReactNode {
   const binding = useTextBinding(format);
-  return <TextField {...(format && TEXT_FORMAT_PROPS[format])} {...props} {...binding} />;
+  return <MemoizedTextField {...(format && TEXT_FORMAT_PROPS[format])} {...props} {...binding} />;
 }
 
 export function FormNumberField({
@@ -55,12 +59,14 @@ export function FormNumberField({
 }: UnboundProps<TextFieldProps> & { quantityType: QuantityType }): ReactNode {
   const binding = useTextBinding(quantityType);
   const keyboardType = quantityType === 'integer' ? 'number-pad' : 'decimal-pad';
-  return <TextField keyboardType={keyboardType} autoCorrect={false} {...props} {...binding} />;
+  return (
+    <MemoizedTextField keyboardType={keyboardType} autoCorrect={false} {...props} {...binding} />
+  );
 }
 
 export function FormStepperField(props: UnboundProps<StepperProps>): ReactNode {
   const binding = useTextBinding('integer');
-  return <Stepper {...props} {...binding} />;
+  return <MemoizedStepper {...props} {...binding} />;
 }
 
 export function FormSegmentedField<Value>(
