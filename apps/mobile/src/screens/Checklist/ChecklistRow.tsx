@@ -70,7 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.outline,
   },
   passed: { borderColor: colors.primary, backgroundColor: colors.primary },
   failed: { borderColor: colors.error, backgroundColor: colors.error },
