@@ -1,10 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import {
-  computeOverBudgetAmount,
-  isVisitEligible,
-  isVisitUpcoming,
-  type Visit,
-} from '@property-visit-notes/domain';
+import { isVisitEligible, isVisitUpcoming, type Visit } from '@property-visit-notes/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Files from 'lucide-react-native/icons/files';
@@ -14,7 +9,6 @@ import type { ReactNode } from 'react';
 import { Badge, type Tone } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { useStores } from '../../hooks/useStores';
-import { useFormatters } from '../../i18n/formatters';
 import { VISIT_STATUS_LABELS } from '../../i18n/labels';
 import type { VisitItemProps } from './VisitItemProps';
 
@@ -49,20 +43,6 @@ export const StateBadges = observer(function StateBadges({
       {syncState === 'conflict' && <Badge tone="warning" icon={Files} label={t`Two versions`} />}
     </>
   );
-});
-
-export const OverBudgetBadge = observer(function OverBudgetBadge({
-  search: { record },
-  rankedVisit: { visit },
-}: VisitItemProps): ReactNode {
-  const { t } = useLingui();
-  const { formatMoney } = useFormatters();
-  const overBudgetAmount = computeOverBudgetAmount(visit, record);
-  if (overBudgetAmount === null) return null;
-
-  // Rounded up, so that an excess of a few cents does not read as 0.
-  const amount = formatMoney(Math.ceil(overBudgetAmount), record.currency);
-  return <Badge tone="warning" label={t`${amount} over budget`} />;
 });
 
 /** Says that a score is provisional, or covers only some of the criteria or members. */

@@ -14,11 +14,12 @@ import { useNow } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n/formatters';
 import { SPACING } from '../../theme';
 import { MustHaveFlags } from '../shared/MustHaveFlags';
+import { OverBudgetBadge } from '../shared/OverBudgetBadge';
 import { ScoreEstimateLabel } from '../shared/ScoreEstimateLabel';
 import { useOpenVisit } from '../shared/useOpenVisit';
 import { VisitCover } from '../shared/VisitCover';
 import { getPhotoCountLabel } from '../SyncStatus/getPhotoCountLabel';
-import { OverBudgetBadge, ScoreCoverageBadge, StateBadges } from './VisitBadges';
+import { ScoreCoverageBadge, StateBadges } from './VisitBadges';
 import type { VisitItemProps } from './VisitItemProps';
 
 /** The diameter of a medium score ring with its halo. */
@@ -41,7 +42,7 @@ export const VisitCard = observer(function VisitCard(props: VisitItemProps): Rea
           <Text variant="price" color={textColor}>
             {formatPrice(visit, search.record.currency)}
           </Text>
-          <OverBudgetBadge {...props} />
+          <OverBudgetBadge search={search} visit={visit} />
         </Row>
         <Row style={styles.addressRow}>
           <Text weight="medium" color={textColor} numberOfLines={2} style={styles.address}>

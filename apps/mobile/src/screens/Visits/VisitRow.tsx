@@ -8,11 +8,12 @@ import { Badge, Row, Text } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n/formatters';
 import { MustHaveFlags } from '../shared/MustHaveFlags';
+import { OverBudgetBadge } from '../shared/OverBudgetBadge';
 import { ScoreEstimateLabel } from '../shared/ScoreEstimateLabel';
 import { useOpenVisit } from '../shared/useOpenVisit';
 import { VisitCover } from '../shared/VisitCover';
 import { CompactCard, THUMBNAIL_STYLE } from './CompactCard';
-import { OverBudgetBadge, ScoreCoverageBadge, StateBadges } from './VisitBadges';
+import { ScoreCoverageBadge, StateBadges } from './VisitBadges';
 import type { VisitItemProps } from './VisitItemProps';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -52,7 +53,7 @@ export const VisitRow = observer(function VisitRow(props: VisitItemProps): React
       footer={
         <Row gap="xs" style={styles.badges}>
           <StateBadges visit={visit} />
-          <OverBudgetBadge {...props} />
+          <OverBudgetBadge search={search} visit={visit} />
           <ScoreCoverageBadge {...props} />
           <ScoreEstimateLabel isCompact {...scoreProps} />
           <MustHaveFlags isCompact {...scoreProps} />
