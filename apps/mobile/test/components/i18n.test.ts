@@ -64,7 +64,7 @@ describe('describeIssue', () => {
     [
       'listingUrl',
       'url',
-      'example.com',
+      'ftp://example.com',
       'Enter a link that starts with https:// or http:// and has no spaces',
     ],
   ] as const)('explains a visit’s %s (%s) typed as %j', (field, format, text, expected) => {
