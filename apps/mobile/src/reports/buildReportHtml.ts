@@ -9,7 +9,7 @@ import {
 import { chunk, range } from 'es-toolkit';
 import Mustache from 'mustache';
 
-import { CHECKLIST_ITEM_LABELS } from '../screens/shared/checklistLabels';
+import { CHECKLIST_ITEM_LABELS } from '../i18n/checklistLabels';
 import { getStarCountLabel, VISIT_TEXT_LABELS } from '../i18n/labels';
 import type { SearchStore } from '../stores/SearchStore';
 import { COLORS_BY_SCHEME, getScoreColorName } from '../theme/colors';

@@ -7,7 +7,7 @@ import { memo, type ReactNode } from 'react';
 
 import { Icon, Row, Text, Touchable } from '../../components';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
-import { CHECKLIST_ITEM_LABELS } from '../shared/checklistLabels';
+import { CHECKLIST_ITEM_LABELS } from '../../i18n/checklistLabels';
 
 const CHOICES = [
   { state: 'passed', icon: Check, selectedIconColor: 'onPrimary' },

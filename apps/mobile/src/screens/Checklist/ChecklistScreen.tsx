@@ -15,7 +15,7 @@ import { Button, ListGroup, ProgressBar, Row, Screen, Text } from '../../compone
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSave } from '../../hooks/useSave';
 import type { SearchStore } from '../../stores/SearchStore';
-import { CHECKLIST_CATEGORY_LABELS } from '../shared/checklistLabels';
+import { CHECKLIST_CATEGORY_LABELS } from '../../i18n/checklistLabels';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { SectionHeading } from '../shared/SectionHeading';
 import { VisitGuard } from '../shared/VisitGuard';

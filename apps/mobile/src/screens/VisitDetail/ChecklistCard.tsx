@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile, ListGroup, ListRow, Row, Text } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { SPACING } from '../../theme';
-import { CHECKLIST_ITEM_LABELS } from '../shared/checklistLabels';
+import { CHECKLIST_ITEM_LABELS } from '../../i18n/checklistLabels';
 
 export function ChecklistCard({ visit }: { visit: Visit }): ReactNode {
   const { t } = useLingui();
