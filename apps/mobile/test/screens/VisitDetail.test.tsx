@@ -3,6 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listScores } from '../support/listScores';
 import { openVisitDetail } from '../support/openVisitDetail';
 import { pressButtons, pressControl } from '../support/pressControl';
+import { renderApp } from '../support/renderApp';
+import { createSharedSearch } from '../support/sharing';
 
 const COUPLE = { weightsByUserId: { me: [3, 1, 1], alex: [1, 1, 0] } };
 
@@ -44,6 +46,22 @@ describe('facts', () => {
     await act(() => search.visits.setChecklistItem('vitton', 'damp', 'failed'));
 
     expect(screen.getByText('Damp or mould')).toBeOnTheScreen();
+  });
+
+  test('marks a visit dated in the future as upcoming', async () => {
+    await openVisitDetail({ visitedAt: '2027-01-09T10:00:00.000Z' });
+
+    expect(screen.getByText('Upcoming')).toBeOnTheScreen();
+  });
+
+  test('marks an offline edit as not sent', async () => {
+    const { camille, search, searchId, visitId } = await createSharedSearch();
+    camille.services.deviceStatus.setOnline(false);
+    search.visits.updateVisit(visitId, { pros: 'Bright' });
+
+    await renderApp(camille, `/searches/${searchId}/visits/${visitId}`);
+
+    expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
   });
 
   test('sets the status', async () => {

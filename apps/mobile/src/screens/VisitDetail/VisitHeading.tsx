@@ -10,6 +10,9 @@ import { SPACING } from '../../theme';
 import { MemberAvatar } from '../shared/MemberAvatar';
 import type { ScoredVisitProps } from './VisitProps';
 
+/** A longer address is set in smaller type. */
+const MAX_TITLE_LENGTH = 60;
+
 export const VisitHeading = observer(function VisitHeading({
   search,
   visit,
@@ -24,7 +27,11 @@ export const VisitHeading = observer(function VisitHeading({
   return (
     <Row gap="md" style={styles.heading}>
       <View style={styles.texts}>
-        <Text role="heading" variant="title" selectable>
+        <Text
+          role="heading"
+          variant={visit.addressLabel.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          selectable
+        >
           {visit.addressLabel}
         </Text>
         <View style={styles.priceLine}>

@@ -31,7 +31,10 @@ export const VisitStateRow = observer(function VisitStateRow({
   const { t, i18n } = useLingui();
   const { formatArea } = useFormatters();
   const nowMs = useNow();
-  const isPending = useStores().sync.getVisitSyncState(visit) === 'pending';
+  const { sync } = useStores();
+  // An edit made online is sent within a second, and a badge that brief would only shift the page.
+  const isSyncBlocked = sync.status !== 'pending' && sync.status !== 'syncing';
+  const isPending = isSyncBlocked && sync.getVisitSyncState(visit) === 'pending';
   const isUpcoming = isVisitEligible(visit) && isVisitUpcoming(visit, nowMs);
   const shortfallM2 = computeAreaShortfall(visit, search.record);
   const coverage = describeScoreCoverage(profile.getVisitScore(visit.id), i18n);
