@@ -116,7 +116,7 @@ defineScenes('sync-status', [
     storage: 'full',
     steps: ({ page, t }) => pressButtons(page, t('Sync now')),
   },
-  { name: 'problems', scenario: 'sync-problems', path: '/sync-status', height: 1300 },
+  { name: 'problems', scenario: 'sync-problems', path: '/sync-status', height: 1100 },
   {
     name: 'offline',
     scenario: 'family',

@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, useToast } from '../../components';
+import { Button, Text, useToast } from '../../components';
 import { useRequest } from '../../hooks/useRequest';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
+import { SPACING } from '../../theme';
 import { FailureBanner } from '../shared/FailureBanner';
 
 /** Gives the email time to arrive: the server sends only a few codes an hour to one address. */
@@ -15,7 +17,7 @@ interface ResendButtonProps {
   onResent: () => void;
 }
 
-/** Disabled for `RESEND_DELAY_SECONDS` after it mounts. */
+/** Shows a countdown instead for `RESEND_DELAY_SECONDS` after it mounts. */
 export function ResendButton({ email, onResent }: ResendButtonProps): ReactNode {
   const { t } = useLingui();
   const { account } = useStores();
@@ -31,15 +33,22 @@ export function ResendButton({ email, onResent }: ResendButtonProps): ReactNode 
     return result;
   });
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text
+        color="textSecondary"
+        align="center"
+        isTabular
+        style={styles.countdown}
+      >{t`Send a new code in ${remainingSeconds} s`}</Text>
+    );
+  }
   return (
     <>
       {resendCode.failure && <FailureBanner failure={resendCode.failure} />}
       <Button
         variant="text"
-        label={
-          remainingSeconds > 0 ? t`Send a new code in ${remainingSeconds} s` : t`Send a new code`
-        }
-        isDisabled={remainingSeconds > 0}
+        label={t`Send a new code`}
         isLoading={resendCode.isPending}
         onPress={resendCode.run}
       />
@@ -63,3 +72,5 @@ function useCountdown(durationSeconds: number): number {
 
   return remainingSeconds;
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: SPACING.md } });
