@@ -1,2 +1,3 @@
+export * from './formatEditableNumber';
 export * from './listing/parseListingText';
 export * from './parseNumber';
