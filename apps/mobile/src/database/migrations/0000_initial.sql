@@ -30,6 +30,7 @@ CREATE TABLE `drafts` (
 	`searchId` text NOT NULL,
 	`visitId` text NOT NULL,
 	`isNewVisit` integer NOT NULL,
+	`recoveredFrom` text,
 	`values` text NOT NULL,
 	`baseValues` text NOT NULL,
 	`changedStars` text NOT NULL,
@@ -145,7 +146,9 @@ CREATE TABLE `visits` (
 CREATE TABLE `notices` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`kind` text NOT NULL,
+	`searchId` text NOT NULL,
 	`searchTitle` text NOT NULL,
+	`draftId` text,
 	`addressLabel` text,
 	`unsentTexts` text NOT NULL,
 	`unsentPhotoCount` integer NOT NULL
