@@ -35,6 +35,9 @@ export class ExpoPhotoPicker implements PhotoPicker {
       allowsMultipleSelection: true,
       orderedSelection: true,
       selectionLimit: maxCount,
+      // iOS then converts HEIC to JPEG: the compressor cannot rotate a 10-bit image.
+      preferredAssetRepresentationMode:
+        ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
     }).then(convertResult, convertError);
   }
 

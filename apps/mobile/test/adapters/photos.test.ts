@@ -12,6 +12,7 @@ import { ExpoPhotoPicker } from '../../src/adapters/ExpoPhotoPicker';
 import { SAMPLE_JPEG } from '../fakes/InMemoryPhotoFiles';
 
 jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
@@ -85,6 +86,16 @@ describe('ExpoPhotoPicker', () => {
     expect(await picker.pickFromGallery(2)).toEqual({ status: 'picked', uris: ['a', 'b'] });
   });
 
+  test('asks the gallery to convert HEIC photos', async () => {
+    imagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED_RESULT);
+
+    await picker.pickFromGallery(5);
+
+    expect(imagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
+    );
+  });
+
   test('reports a cancelled gallery', async () => {
     imagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED_RESULT);
 
@@ -111,6 +122,14 @@ describe('ExpoPhotoPicker', () => {
 });
 
 describe('ExpoPhotoFiles', () => {
+  const METADATA = {
+    ImageWidth: 8,
+    ImageHeight: 6,
+    Orientation: 1,
+    size: SAMPLE_JPEG.length,
+    extension: 'jpg',
+    exif: {},
+  };
   const sourceFile = new File(Paths.cache, 'source.heic');
   let photoFiles: ExpoPhotoFiles;
 
@@ -121,16 +140,7 @@ describe('ExpoPhotoFiles', () => {
     const compressorOutput =
       Platform.OS === 'android' ? JPEG_BASE64.replace(/.{1,76}/g, '$&\n') : JPEG_BASE64;
     jest.mocked(Image.compress).mockResolvedValue(compressorOutput);
-    jest
-      .mocked(getImageMetaData)
-      .mockResolvedValue({
-        ImageWidth: 8,
-        ImageHeight: 6,
-        Orientation: 1,
-        size: SAMPLE_JPEG.length,
-        extension: 'jpg',
-        exif: {},
-      });
+    jest.mocked(getImageMetaData).mockResolvedValue(METADATA);
   });
 
   test('stores the compressed JPEG', async () => {
@@ -147,10 +157,34 @@ describe('ExpoPhotoFiles', () => {
     });
   });
 
-  test('compresses to 2048 px through the code path that copies no EXIF data', async () => {
+  test('limits the longest edge to 2048 px', async () => {
+    jest
+      .mocked(getImageMetaData)
+      .mockResolvedValue({ ...METADATA, ImageWidth: 4032, ImageHeight: 3024 });
+
     await photoFiles.importPhoto(sourceFile.uri, 'a.jpg');
 
-    const options = { maxWidth: 2048, maxHeight: 2048, returnableOutputType: 'base64' };
+    expect(jest.mocked(Image.compress).mock.lastCall?.[1]).toMatchObject({
+      maxWidth: 2048,
+      maxHeight: 2048,
+    });
+  });
+
+  test('does not enlarge a small photo', async () => {
+    await photoFiles.importPhoto(sourceFile.uri, 'a.jpg');
+
+    expect(jest.mocked(Image.compress).mock.lastCall?.[1]).toMatchObject(
+      Platform.select({
+        ios: { compressionMethod: 'manual', maxWidth: 8, maxHeight: 8 },
+        default: { compressionMethod: 'auto' },
+      }),
+    );
+  });
+
+  test('compresses through the code path that copies no EXIF data', async () => {
+    await photoFiles.importPhoto(sourceFile.uri, 'a.jpg');
+
+    const options = { returnableOutputType: 'base64' };
     const expectedArguments = Platform.select({
       ios: [await sourceFile.base64(), { ...options, input: 'base64' }],
       default: [sourceFile.uri, options],
@@ -237,6 +271,18 @@ describe('ExpoFileTransfer', () => {
     expect(await fileTransfer.uploadFile('a.jpg', SIGNED_URL, signal)).toEqual(response);
   });
 
+  test('an interrupted upload rejects', async () => {
+    jest.spyOn(File.prototype, 'upload').mockRejectedValue(new Error('Connection reset'));
+
+    await expect(fileTransfer.uploadFile('a.jpg', SIGNED_URL, signal)).rejects.toThrow('reset');
+  });
+
+  test('a cancelled upload rejects', async () => {
+    await expect(
+      fileTransfer.uploadFile('a.jpg', SIGNED_URL, AbortSignal.abort()),
+    ).rejects.toMatchObject({ name: 'AbortError' });
+  });
+
   test('a second download replaces the first', async () => {
     await fileTransfer.downloadFile(SIGNED_URL, 'a.jpg', signal);
     await fileTransfer.downloadFile(SIGNED_URL, 'a.jpg', signal);
@@ -257,11 +303,8 @@ describe('ExpoFileTransfer', () => {
   });
 
   test('a cancelled download rejects', async () => {
-    const controller = new AbortController();
-    controller.abort();
-
     await expect(
-      fileTransfer.downloadFile(SIGNED_URL, 'a.jpg', controller.signal),
+      fileTransfer.downloadFile(SIGNED_URL, 'a.jpg', AbortSignal.abort()),
     ).rejects.toMatchObject({ name: 'AbortError' });
   });
 });

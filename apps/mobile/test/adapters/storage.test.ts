@@ -84,6 +84,12 @@ describe('SecureTokenStorage', () => {
     );
   });
 
+  test('rejects when the tokens cannot be encrypted', async () => {
+    jest.mocked(SecureStore.setItemAsync).mockRejectedValueOnce(new Error('Could not encrypt'));
+
+    await expect(tokenStorage.writeTokens(TOKENS)).rejects.toThrow('Could not encrypt');
+  });
+
   test('rejects, rather than reading null, when the keychain is unavailable', async () => {
     jest
       .mocked(SecureStore.getItemAsync)
