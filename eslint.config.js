@@ -15,6 +15,18 @@ const HERMES_RESTRICTIONS = [
   "Property[key.name='notation'][value.value='compact']",
 ].map((selector) => ({ selector, message: 'Hermes lacks this API on at least one platform.' }));
 
+const ARIA_RESTRICTIONS = [
+  {
+    selector: "JSXAttribute[name.name='aria-live']",
+    message: 'iOS has no live regions: use useAnnouncement.',
+  },
+  {
+    selector:
+      "JSXOpeningElement[name.name=/^(ScrollView|Switch)$/] > JSXAttribute[name.name='aria-label']",
+    message: 'This component ignores aria-label on a phone: use accessibilityLabel.',
+  },
+];
+
 const ASYNC_TRANSACTION_RESTRICTION = {
   selector: "CallExpression[callee.property.name='transaction'] > :function[async=true]",
   message: 'An async SQLite transaction commits at its first await and never rolls back.',
@@ -86,7 +98,12 @@ export default defineConfig(
   {
     files: HERMES_FILES,
     rules: {
-      'no-restricted-syntax': ['error', ...HERMES_RESTRICTIONS, ASYNC_TRANSACTION_RESTRICTION],
+      'no-restricted-syntax': [
+        'error',
+        ...HERMES_RESTRICTIONS,
+        ...ARIA_RESTRICTIONS,
+        ASYNC_TRANSACTION_RESTRICTION,
+      ],
       'no-restricted-imports': ['error', ...BARREL_IMPORT_RESTRICTIONS, RAW_TEXT_RESTRICTION],
     },
   },

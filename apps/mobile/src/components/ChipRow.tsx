@@ -15,7 +15,7 @@ export function ChipRow({ label, children }: ChipRowProps): ReactNode {
     <ScrollView
       horizontal
       role={label ? 'radiogroup' : undefined}
-      aria-label={label}
+      accessibilityLabel={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}

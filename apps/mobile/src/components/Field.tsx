@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { type ReactNode, type Ref, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
 
 import { createThemedStyles, RADIUS, SPACING } from '../theme';
+import { useAnnouncement } from './announcements';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -76,11 +77,9 @@ export function FieldLabel({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactNode {
+function FieldError({ message }: { message: string }): ReactNode {
   // Neither VoiceOver nor TalkBack speaks a view with the alert role when it appears.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Text role="alert" variant="caption" color="error">

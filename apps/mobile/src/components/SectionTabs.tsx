@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView, type ViewProps } from 'react-native';
 
 import { createThemedStyles, SPACING } from '../theme';
 import type { Option } from './Option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// iOS derives no trait from the tab roles. `tabbar` makes VoiceOver read tabs, and crashes Android.
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 interface SectionTabsProps<Value> {
   options: readonly Option<Value>[];
@@ -21,7 +25,7 @@ export function SectionTabs<Value extends string>({
   return (
     <ScrollView
       horizontal
-      role="tablist"
+      {...TAB_LIST_PROPS}
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

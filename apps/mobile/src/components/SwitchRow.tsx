@@ -16,7 +16,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
   return (
     <ListRow title={title} subtitle={subtitle}>
       <Switch
-        aria-label={title}
+        accessibilityLabel={title}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.outline, true: colors.primary }}

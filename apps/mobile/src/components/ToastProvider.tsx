@@ -9,9 +9,10 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { announceMessage } from './announcements';
 import { Toast } from './Toast';
 
 const MIN_DURATION_MS = 3000;
@@ -40,7 +41,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   const showToast = useCallback((message: string): void => {
     setToast({ message });
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
   }, []);
 
   useEffect(() => {

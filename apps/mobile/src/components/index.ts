@@ -1,3 +1,4 @@
+export { announceMessage, useAnnouncement } from './announcements';
 export { Avatar } from './Avatar';
 export { AvatarStack } from './AvatarStack';
 export { Badge } from './Badge';
@@ -11,7 +12,7 @@ export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { EnergyClassBadge } from './EnergyClassBadge';
 export { ErrorState } from './ErrorState';
-export { Field, FieldError, FieldLabel } from './Field';
+export { Field, FieldLabel } from './Field';
 export { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
 export { type SchemaForm, useSchemaForm } from './form/useSchemaForm';
 export { Icon } from './Icon';

@@ -1,13 +1,14 @@
 import { searchFormSchema } from '@property-visit-notes/domain';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { type ReactNode, useState } from 'react';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, Platform, TextInput } from 'react-native';
 
 import {
   ConfirmSheet,
   ScoreRing,
   Screen,
   StarRating,
+  useAnnouncement,
   useSchemaForm,
   WeightSlider,
 } from '../../src/components';
@@ -101,6 +102,29 @@ test.each([
     expect(screen.getByRole('img', { name })).toHaveTextContent(text);
   },
 );
+
+describe('useAnnouncement', () => {
+  const announce = jest.mocked(
+    Platform.OS === 'ios'
+      ? AccessibilityInfo.announceForAccessibilityWithOptions
+      : AccessibilityInfo.announceForAccessibility,
+  );
+
+  test.each([
+    ['only the last of two quick messages', '2 of 25 visits', ['2 of 25 visits']],
+    ['nothing when the message is withdrawn', null, []],
+  ])('speaks %s', async (_behaviour, secondMessage, expectedMessages) => {
+    announce.mockClear();
+    const { rerender } = await renderHook<void, string | null>(useAnnouncement, {
+      initialProps: '9 of 25 visits',
+    });
+
+    await rerender(secondMessage);
+    await advanceTimers(1000);
+
+    expect(announce.mock.calls.map(([message]) => message)).toEqual(expectedMessages);
+  });
+});
 
 describe('a sheet', () => {
   function DeletionSheet({ onConfirm }: { onConfirm: () => void }) {

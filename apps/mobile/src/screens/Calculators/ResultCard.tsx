@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Row, Text } from '../../components';
+import { Row, Text, useAnnouncement } from '../../components';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import type { CalculatorResult, ResultPart } from './describeResult';
 
@@ -54,8 +54,10 @@ export function CompactResultCard({ label, result }: ResultCardProps): ReactNode
   const { t } = useLingui();
   const styles = useStyles();
 
+  useAnnouncement(result && `${label}, ${result.valueText}`);
+
   return (
-    <Row accessible aria-live="polite" style={styles.compactCard}>
+    <Row accessible style={styles.compactCard}>
       <View style={styles.compactTexts}>
         <Text variant="caption" weight="semibold" color="onPrimary">
           {label}

@@ -10,7 +10,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Sheet, SheetButton, Text, TextField } from '../../components';
+import { Sheet, SheetButton, Text, TextField, useAnnouncement } from '../../components';
 import { useSave } from '../../hooks/useSave';
 import type { Comparison } from './Comparison';
 import { PICKER_ROW_HEIGHT, VisitPickerRow } from './VisitPickerRow';
@@ -55,6 +55,10 @@ const VisitPicker = observer(function VisitPicker({
   const selectedIds = checkedIds.filter((visitId) => search.visits.byId.has(visitId));
   const selectedCount = selectedIds.length;
   const isFull = selectedCount === MAX_COMPARED_VISITS;
+  const selectionText = isFull
+    ? t`Remove one to choose another`
+    : t`Selected: ${selectedCount} of ${MAX_COMPARED_VISITS}`;
+  useAnnouncement(selectionText);
   const options = uniqBy([...columns, ...profile.rankedVisits], ({ visit }) => visit.id);
   const listHeight = Math.min(
     options.length * PICKER_ROW_HEIGHT,
@@ -97,10 +101,8 @@ const VisitPicker = observer(function VisitPicker({
           }
         />
       </View>
-      <Text variant="caption" color="textSecondary" align="center" aria-live="polite">
-        {isFull
-          ? t`Remove one to choose another`
-          : t`Selected: ${selectedCount} of ${MAX_COMPARED_VISITS}`}
+      <Text variant="caption" color="textSecondary" align="center">
+        {selectionText}
       </Text>
       <SheetButton
         label={t`Compare`}

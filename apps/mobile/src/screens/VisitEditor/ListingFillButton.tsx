@@ -7,9 +7,8 @@ import {
 import { pick } from 'es-toolkit';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { type ReactNode, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
-import { Banner } from '../../components';
+import { announceMessage, Banner } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useFormatters } from '../../i18n/formatters';
@@ -54,7 +53,7 @@ export function ListingFillButton({
 
     const newMessage = describeListingFill(i18n, fill);
     setMessage(newMessage);
-    AccessibilityInfo.announceForAccessibility(newMessage.text);
+    announceMessage(newMessage.text);
   }
 
   const fillFromClipboard = useAsyncAction(async (signal) => {

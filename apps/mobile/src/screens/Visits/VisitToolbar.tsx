@@ -7,7 +7,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, Row, Text } from '../../components';
+import { IconButton, Row, Text, useAnnouncement } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { useSave } from '../../hooks/useSave';
 import type { SearchStore } from '../../stores/SearchStore';
@@ -42,10 +42,13 @@ export const VisitToolbar = observer(function VisitToolbar({
       : t`${visitCountLabel} · ${upcomingCount} upcoming`;
   }
 
+  const countsText = describeCounts();
+  useAnnouncement(matchCount === null ? null : countsText);
+
   return (
     <Row style={styles.toolbar}>
-      <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.counts}>
-        {describeCounts()}
+      <Text variant="caption" color="textSecondary" style={styles.counts}>
+        {countsText}
       </Text>
       {isLongList(search) && (
         <Row style={styles.iconButtons}>

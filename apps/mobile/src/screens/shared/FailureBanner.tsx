@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { Banner } from '../../components';
+import { Banner, useAnnouncement } from '../../components';
 import type { SignInFailure } from '../../stores/AccountStore';
 import { describeFailure, type RefusalMessages } from './describeFailure';
 
@@ -26,9 +25,7 @@ export function FailureBanner({
   const description = t(message.description);
   const isUnreachable = failure.kind === 'unreachable';
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${description}`);
-  }, [title, description]);
+  useAnnouncement(`${title}. ${description}`);
 
   return (
     <Banner

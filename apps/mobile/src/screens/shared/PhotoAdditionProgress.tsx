@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Row, Text } from '../../components';
+import { Row, Text, useAnnouncement } from '../../components';
+import type { PhotoImportProgress } from '../../stores/PhotoImporter';
 import { useTheme } from '../../theme';
 import type { PhotoAddition } from './usePhotoAddition';
 
@@ -12,16 +13,22 @@ export function PhotoAdditionProgress({
 }: {
   photoAddition: PhotoAddition;
 }): ReactNode {
+  return photoAddition.progress && <ProgressRow {...photoAddition.progress} />;
+}
+
+function ProgressRow({ photoNumber, photoCount }: PhotoImportProgress): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
-  if (!photoAddition.progress) return null;
 
-  const { photoNumber, photoCount } = photoAddition.progress;
+  const progressText =
+    photoCount > 1 ? t`Adding photo ${photoNumber} of ${photoCount}…` : t`Adding the photo…`;
+  useAnnouncement(progressText);
+
   return (
     <Row>
       <ActivityIndicator aria-hidden color={colors.primary} />
-      <Text aria-live="polite" variant="caption" color="textSecondary">
-        {photoCount > 1 ? t`Adding photo ${photoNumber} of ${photoCount}…` : t`Adding the photo…`}
+      <Text variant="caption" color="textSecondary">
+        {progressText}
       </Text>
     </Row>
   );
