@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type ErrorBoundaryProps, Stack, ThemeProvider } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -17,16 +18,19 @@ export const unstable_settings = {
 const SEARCH = 'searches/[searchId]';
 const VISIT = `${SEARCH}/visits/[visitId]`;
 
+// A screen without a header still needs a title: iOS labels the next screen's back button with it,
+// and the default is the route's name.
 function RootStack(): ReactNode {
+  const { t } = useLingui();
   const navigationTheme = useNavigationTheme();
   const screenOptions = useStackScreenOptions();
   return (
     <ThemeProvider value={navigationTheme}>
       <Stack screenOptions={screenOptions}>
-        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        <Stack.Screen name="(tabs)" options={{ title: t`Back`, headerShown: false }} />
         <Stack.Screen name="articles/[articleId]" />
 
-        <Stack.Screen name="sign-in" options={{ headerShown: false }} />
+        <Stack.Screen name="sign-in" options={{ title: t`Sign in`, headerShown: false }} />
         <Stack.Screen name="join/index" />
         <Stack.Screen name="join/[code]" />
         <Stack.Screen name="sync-status" />
@@ -36,7 +40,7 @@ function RootStack(): ReactNode {
         <Stack.Screen name={`${SEARCH}/members`} />
 
         <Stack.Screen name={`${SEARCH}/visits/new`} options={{ presentation: 'modal' }} />
-        <Stack.Screen name={`${VISIT}/index`} options={{ headerShown: false }} />
+        <Stack.Screen name={`${VISIT}/index`} options={{ title: t`Visit`, headerShown: false }} />
         <Stack.Screen name={`${VISIT}/edit`} options={{ presentation: 'modal' }} />
         <Stack.Screen name={`${VISIT}/rate`} options={{ presentation: 'modal' }} />
         <Stack.Screen name={`${VISIT}/checklist`} />

@@ -39,6 +39,8 @@ export function useStackScreenOptions(): NativeStackNavigationOptions {
   const { colors } = useTheme();
   const { fontFamily, fontSize } = TEXT_STYLES.header;
   return {
+    // From iOS 26, a swipe anywhere goes back by default, also on a slider or the photo carousel.
+    fullScreenGestureEnabled: false,
     headerShadowVisible: false,
     headerBackButtonDisplayMode: 'minimal',
     headerTintColor: colors.text,

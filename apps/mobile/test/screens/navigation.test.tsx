@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { createPhone } from '../support/createPhone';
 import { buildSearchFields } from '../support/factories';
-import { renderApp, restartApp } from '../support/renderApp';
+import { advanceTimers, renderApp, restartApp } from '../support/renderApp';
 
 test('opens on Sign-in at the first launch', async () => {
   const app = await renderApp(await createPhone({ isFirstLaunch: true }));
@@ -50,6 +50,27 @@ test.each(['', '/edit'])(
     expect(app.getPathname()).toBe('/');
   },
 );
+
+test('a modal reports that its search was removed while it was open', async () => {
+  const phone = await createPhone();
+  const searchId = phone.stores.notebook.createSearch(buildSearchFields(), []);
+  await renderApp(phone, `/searches/${searchId}/edit`);
+
+  await act(() => phone.stores.notebook.getSearch(searchId)?.deleteSearch());
+  await advanceTimers(1000);
+
+  expect(screen.getByRole('heading', { name: 'This search was removed' })).toBeOnTheScreen();
+});
+
+test('no back button is labelled with a route name', async () => {
+  const phone = await createPhone();
+  const searchId = phone.stores.notebook.createSearch(buildSearchFields(), []);
+  await renderApp(phone, `/searches/${searchId}/members`);
+
+  const headers = screen.container.queryAll(({ type }) => type === 'RNSScreenStackHeaderConfig');
+
+  expect(headers.map(({ props }) => props.title).sort()).toEqual(['Back', 'Members', 'Searches']);
+});
 
 test('a change of language renames the tabs at once', async () => {
   const phone = await createPhone();

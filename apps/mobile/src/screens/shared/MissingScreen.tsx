@@ -21,7 +21,8 @@ export function MissingScreen({
   const navigation = useAppNavigation();
   return (
     <Screen hasTopInset>
-      <Stack.Screen options={{ title, headerShown: false }} />
+      {/* The header is emptied, not hidden: on iOS, hiding a modal's header remounts its screen. */}
+      <Stack.Screen options={{ title: '', headerRight: undefined }} />
       <EmptyState icon={SearchX} title={title} description={description}>
         <Button label={exitLabel} onPress={() => navigation.dismissTo(exitHref)} />
       </EmptyState>
