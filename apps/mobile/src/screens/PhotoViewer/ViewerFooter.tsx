@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import ImageUp from 'lucide-react-native/icons/image-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -57,7 +56,6 @@ export function ViewerFooter({
             <Button
               isCompact
               variant="outline"
-              icon={ImageUp}
               label={t`Use as cover`}
               onPress={setAsCover}
               style={styles.cover}
