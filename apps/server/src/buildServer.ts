@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MAX_JSON_BODY_BYTES } from '@property-visit-notes/protocol';
 import { SEED_ARTICLES } from '@property-visit-notes/seed-articles';
@@ -13,6 +12,7 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { prepareQueries } from './database/preparedQueries';
 import { RequestLogController, serializeError } from './logging';
 import { handleError, handleUnknownRoute } from './routes/handleError';
+import { ignoreEmptyBody } from './routes/ignoreEmptyBody';
 import { registerRoutes } from './routes/registerRoutes';
 import type { RequestLimits, RouteOptions } from './routes/Routes';
 import { scheduleCleanup } from './scheduleCleanup';
@@ -30,13 +30,12 @@ const DEFAULT_REQUEST_LIMITS: RequestLimits = {
   requestsPerMinute: 30_000,
   signInRequestsPerMinute: 30,
 };
+/** The host itself, or a proxy that forwards no address: a limit would apply to all users at once. */
+const LOOPBACK_ADDRESSES = ['127.0.0.1', '::ffff:127.0.0.1', '::1'];
 /** Time to receive a request: enough for a photo on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
-const CONTENT_SECURITY_POLICY = {
-  useDefaults: false,
-  directives: { defaultSrc: ["'none'"], styleSrc: ["'unsafe-inline'"], frameAncestors: ["'none'"] },
-};
+const RESPONSE_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 
 export interface ServerOptions {
   databaseUrl: string;
@@ -93,15 +92,16 @@ export async function buildServer({
   await seedArticles(context, SEED_ARTICLES);
   scheduleCleanup(server, context, cleanupIntervalMs);
 
-  await server.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await server.register(rateLimit, {
     max: requestLimits.requestsPerMinute,
     timeWindow: MS_PER_MINUTE,
+    allowList: ({ ip }) => LOOPBACK_ADDRESSES.includes(ip),
   });
   server.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(RESPONSE_HEADERS);
   });
+  server.addHook('onRequest', ignoreEmptyBody);
   await registerRoutes(server, { context, getPublicUrl, storeUrls, requestLimits });
   return server;
 }

@@ -5,7 +5,12 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { MS_PER_HOUR } from '../src/time';
 import { signIn } from './support/ApiClient';
-import { createInvitation, createSearch } from './support/scenarios';
+import {
+  createInvitation,
+  createOwnedSearch,
+  createSearch,
+  uploadPhoto,
+} from './support/scenarios';
 import { startTestServer, type TestServer } from './support/startTestServer';
 import { TestClock } from './support/TestClock';
 
@@ -26,6 +31,12 @@ async function createExpiringRows(server: TestServer) {
 async function writePhotoFile(server: TestServer, directoryKey: string) {
   await mkdir(join(server.photoDirectory, directoryKey), { recursive: true });
   await writeFile(join(server.photoDirectory, directoryKey, 'photo.jpg'), '');
+}
+
+/** The first restart starts a cleanup, and the second waits for its end. */
+async function runCleanup(server: TestServer) {
+  await server.restart();
+  await server.restart();
 }
 
 test.each([
@@ -49,14 +60,36 @@ test.each([
   },
 );
 
-test('deletes the files that a crash left after a deletion, and no other', async () => {
+test('deletes a file that has no photo record, and no other', async () => {
   const { server } = await startCleaningServer();
-  await writePhotoFile(server, 'searches/deleted');
-  await writePhotoFile(server, 'searches/unknown');
+  const { owner, search, visit, photo } = await createOwnedSearch(server);
+  await uploadPhoto(owner, photo);
+  const uploadedKeys = await server.listPhotoKeys();
 
-  await server.database.query("insert into orphaned_files values ('searches/deleted')");
+  await writePhotoFile(server, `searches/${search.id}/visits/${visit.id}`);
+  await runCleanup(server);
 
-  await expect.poll(() => server.listPhotoKeys()).toEqual(['searches/unknown/photo.jpg']);
+  expect(await server.listPhotoKeys()).toEqual(uploadedKeys);
+});
+
+test('deletes the files that a crash left after the deletion of a search', async () => {
+  const { server } = await startCleaningServer();
+  const { owner, search } = await createOwnedSearch(server);
+  await owner.delete(search.path);
+
+  await writePhotoFile(server, `searches/${search.id}/visits/visit`);
+  await runCleanup(server);
+
+  expect(await server.listPhotoKeys()).toEqual([]);
+});
+
+test('keeps the files of a search that the database never had', async () => {
+  const { server } = await startCleaningServer();
+
+  await writePhotoFile(server, 'searches/unknown/visits/visit');
+  await runCleanup(server);
+
+  expect(await server.listPhotoKeys()).toEqual(['searches/unknown/visits/visit/photo.jpg']);
 });
 
 test('deletes an incomplete file after one hour and keeps one that is being written', async () => {

@@ -143,13 +143,25 @@ test('rejects a new photo of a deleted visit', async () => {
   await expect(createPhoto(owner, search, visit)).rejects.toMatchObject(RECORD_DELETED);
 });
 
-test('the pull of a deleted search returns membership_required', async () => {
-  const { owner, member, search } = await createSharedSearch(server);
+test('rejects a rating of a deleted visit', async () => {
+  const { owner, visit, criterion } = await createOwnedSearch(server);
+  await owner.delete(visit.path);
 
-  await owner.delete(search.path);
+  const request = owner.patch(`${visit.path}/ratings`, buildPatch({ [criterion.id]: 3 }));
 
-  await expect(pullChanges(member, search)).rejects.toMatchObject(MEMBERSHIP_REQUIRED);
+  await expect(request).rejects.toMatchObject(RECORD_DELETED);
 });
+
+test.each([0, 1])(
+  'the pull of a deleted search since %i returns membership_required',
+  async (since) => {
+    const { owner, member, search } = await createSharedSearch(server);
+
+    await owner.delete(search.path);
+
+    await expect(pullChanges(member, search, since)).rejects.toMatchObject(MEMBERSHIP_REQUIRED);
+  },
+);
 
 test('a search is not created by a POST that arrives after its deletion', async () => {
   const user = await signIn(server);

@@ -36,6 +36,19 @@ describe('bodies', () => {
     expect(await postRawVisit(body, contentType)).toMatchObject(VALIDATION_FAILED);
   });
 
+  test.each([
+    ['DELETE', '/visits/unknown', 'application/json', 204],
+    ['POST', '/invitations', 'application/json', 200],
+    ['POST', '/invitations', 'application/x-www-form-urlencoded', 200],
+  ])('accepts %s %s with no body and the type %s', async (method, path, contentType, status) => {
+    const response = await fetch(`${server.url}/v1${search.path}${path}`, {
+      method,
+      headers: { authorization: `Bearer ${owner.sessionToken}`, 'content-type': contentType },
+    });
+
+    expect(response.status).toBe(status);
+  });
+
   test('rejects a body above 1 MB', async () => {
     const response = await postRawVisit(JSON.stringify('a'.repeat(MAX_JSON_BODY_BYTES)));
 

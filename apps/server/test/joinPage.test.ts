@@ -31,6 +31,14 @@ test.each([
   expect(html).toContain(expectedText);
 });
 
+test('forbids scripts and framing', async () => {
+  const { headers } = await fetch(`${server.url}/join/K7M2QX9P`);
+
+  expect(headers.get('content-security-policy')).toMatch(
+    /default-src 'none'.*frame-ancestors 'none'/,
+  );
+});
+
 test('escapes a store link', async () => {
   const { html } = await getPage('K7M2QX9P');
 

@@ -38,8 +38,9 @@ test('logs no email, sign-in code or token', async () => {
 });
 
 test('logs no invitation code from a valid, an unknown or a malformed URL', async () => {
-  for (const suffix of ['/extra', '%E0%A4%A', ''])
+  for (const suffix of ['/extra', '%E0%A4%A', '']) {
     await fetch(`${server.url}/join/K7M2QX9P${suffix}`);
+  }
 
   expect(await waitForLog('/join/:code')).not.toContain('K7M2QX9P');
 });

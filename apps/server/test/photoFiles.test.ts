@@ -11,6 +11,7 @@ import {
   createOwnedSearch,
   createPhoto,
   createSharedSearch,
+  pullChanges,
   putFile,
   uploadPhoto,
 } from './support/scenarios';
@@ -69,6 +70,16 @@ describe('uploading', () => {
     const { url } = await owner.post(`${photo.path}/download-url`);
     expect(response.status).toBe(204);
     expect(await downloadMetadata(url)).toMatchObject({ width: 10 });
+  });
+
+  test('a second upload leaves syncTimestamp unchanged', async () => {
+    const { owner, search, photo } = await createOwnedSearch(server);
+    await uploadPhoto(owner, photo);
+    const { syncTimestamp } = await pullChanges(owner, search);
+
+    await uploadPhoto(owner, photo);
+
+    expect(await pullChanges(owner, search)).toMatchObject({ syncTimestamp });
   });
 
   test.each([

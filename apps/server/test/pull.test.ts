@@ -138,13 +138,26 @@ test('a pull returns the priorities and ratings of a member who joined again', a
   });
 });
 
-test('a pull is compressed and must not be cached', async () => {
+test('the pull of a synced search that a restore lost returns not_found, which removes nothing', async () => {
+  const { owner, search } = await createOwnedSearch(server);
+  const { syncTimestamp } = await pullChanges(owner, search);
+
+  await server.database.query('delete from searches where id = $1', [search.id]);
+
+  await expect(pullChanges(owner, search, syncTimestamp)).rejects.toMatchObject({
+    status: 404,
+    code: 'not_found',
+  });
+});
+
+test.each([
+  ['content-encoding', 'gzip'],
+  ['cache-control', 'no-store'],
+  ['x-content-type-options', 'nosniff'],
+])('a pull has the header %s: %s', async (name, expectedValue) => {
   const { owner, search } = await createOwnedSearch(server);
 
   const { headers } = await owner.send('GET', `${search.path}/changes`);
 
-  expect(Object.fromEntries(headers)).toMatchObject({
-    'content-encoding': 'gzip',
-    'cache-control': 'no-store',
-  });
+  expect(headers.get(name)).toBe(expectedValue);
 });

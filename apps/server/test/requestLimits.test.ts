@@ -1,9 +1,11 @@
+import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { requestCode } from './support/ApiClient';
+import { getOutcomes } from './support/getOutcomes';
 import { startTestServer, type TestServer } from './support/startTestServer';
 
-async function startLimitedServer(trustedProxies?: string[]) {
+async function startLimitedServer(trustedProxies = ['loopback']) {
   const requestLimits = { requestsPerMinute: 1, signInRequestsPerMinute: 2 };
   const server = await startTestServer({ requestLimits, trustedProxies });
   onTestFinished(server.close);
@@ -15,7 +17,7 @@ function sendPollWithoutToken(server: TestServer, clientAddress: string) {
 }
 
 test('returns 429 with Retry-After above the limit, before authenticating', async () => {
-  const server = await startLimitedServer(['loopback']);
+  const server = await startLimitedServer();
   await sendPollWithoutToken(server, '192.0.2.1');
 
   const response = await sendPollWithoutToken(server, '192.0.2.1');
@@ -24,24 +26,41 @@ test('returns 429 with Retry-After above the limit, before authenticating', asyn
   expect(Number(response.headers.get('retry-after'))).toBeGreaterThan(0);
 });
 
-test.each([
-  { trustedProxies: ['loopback'], expectedStatus: 401 },
-  { trustedProxies: undefined, expectedStatus: 429 },
-])(
-  'returns $expectedStatus for a second forwarded address when trustedProxies is $trustedProxies',
-  async ({ trustedProxies, expectedStatus }) => {
-    const server = await startLimitedServer(trustedProxies);
-    await sendPollWithoutToken(server, '192.0.2.1');
+test('counts each forwarded address separately', async () => {
+  const server = await startLimitedServer();
+  await sendPollWithoutToken(server, '192.0.2.1');
 
-    const response = await sendPollWithoutToken(server, '192.0.2.2');
+  expect(await sendPollWithoutToken(server, '192.0.2.2')).toMatchObject({ status: 401 });
+});
 
-    expect(response.status).toBe(expectedStatus);
-  },
-);
+test('ignores the address that an untrusted proxy forwards', async () => {
+  const server = await startLimitedServer([]);
+
+  await sendPollWithoutToken(server, '192.0.2.1');
+
+  await expect.poll(() => server.logLines.join('')).toContain('"ip":"127.0.0.1"');
+});
 
 test('limits the codes that one address requests for different emails', async () => {
   const server = await startLimitedServer();
-  await Promise.all([requestCode(server), requestCode(server)]);
 
-  await expect(requestCode(server)).rejects.toMatchObject({ status: 429, code: 'rate_limited' });
+  const responses = await Promise.all(
+    range(3).map((index) =>
+      fetch(`${server.url}/v1/auth/codes`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json', 'x-forwarded-for': '192.0.2.1' },
+        body: JSON.stringify({ email: `user${index}@example.com`, locale: 'en' }),
+      }),
+    ),
+  );
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([204, 204, 429]);
+});
+
+test('does not limit the loopback address', async () => {
+  const server = await startLimitedServer();
+
+  const outcomes = await getOutcomes(range(3).map(() => requestCode(server)));
+
+  expect(outcomes).toEqual(['ok', 'ok', 'ok']);
 });

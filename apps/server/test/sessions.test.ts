@@ -21,11 +21,11 @@ test.each(['sessionToken', 'refreshToken'] as const)('does not store the %s', as
   expect(await dumpDatabase(server.database)).not.toContain(user[tokenName]);
 });
 
-test('rejects a session token after one hour', async () => {
+test.each(['/me', '/searches'])('%s rejects a session token after one hour', async (path) => {
   const user = await signIn(server);
   clock.advanceMs(MS_PER_HOUR);
 
-  await expect(user.get('/me')).rejects.toMatchObject(UNAUTHORIZED);
+  await expect(user.get(path)).rejects.toMatchObject(UNAUTHORIZED);
 });
 
 test('a refresh replaces an expired session token', async () => {

@@ -17,8 +17,7 @@ export interface MergeContext extends ChangeAuthor {
 export interface FieldVersion {
   updatedAt: number;
   sessionId: string;
-  /** Null once the author's account is deleted. */
-  authorId: string | null;
+  authorId: string;
   /** The highest `sequence` received from each session, accepted or not. */
   sequenceBySessionId: Readonly<Record<string, number>>;
 }
@@ -58,7 +57,7 @@ interface MergedField {
   value: unknown;
   version: FieldVersion;
   /** A value that lost although the author of the winning value had not seen it. */
-  discarded?: { value: unknown; authorId: string | null };
+  discarded?: { value: unknown; authorId: string };
 }
 
 function mergeField(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { Dirent } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname, join, relative, sep } from 'node:path';
 
 import type { FileStorage } from '../services/FileStorage';
 
@@ -10,6 +11,11 @@ const TEMPORARY_DIRECTORY_NAME = 'incomplete';
 function ignoreMissingFile(error: NodeJS.ErrnoException): null {
   if (error.code !== 'ENOENT') throw error;
   return null;
+}
+
+async function listEntries(path: string, options: { recursive: boolean }): Promise<Dirent[]> {
+  const entries = await readdir(path, { ...options, withFileTypes: true }).catch(ignoreMissingFile);
+  return entries ?? [];
 }
 
 export class DiskFileStorage implements FileStorage {
@@ -36,6 +42,19 @@ export class DiskFileStorage implements FileStorage {
 
   readFile(key: string): Promise<Buffer | null> {
     return readFile(join(this.rootDirectory, key)).catch(ignoreMissingFile);
+  }
+
+  async listDirectoryNames(directoryKey: string): Promise<string[]> {
+    const entries = await listEntries(join(this.rootDirectory, directoryKey), { recursive: false });
+    return entries.filter((entry) => entry.isDirectory()).map(({ name }) => name);
+  }
+
+  async listFileKeys(directoryKey: string): Promise<string[]> {
+    const entries = await listEntries(join(this.rootDirectory, directoryKey), { recursive: true });
+    return entries
+      .filter((entry) => entry.isFile())
+      .map(({ parentPath, name }) => relative(this.rootDirectory, join(parentPath, name)))
+      .map((path) => path.replaceAll(sep, '/'));
   }
 
   deleteRecursively(key: string): Promise<void> {

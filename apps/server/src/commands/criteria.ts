@@ -14,15 +14,9 @@ import { criteria, ratings } from '../database/schema';
 import { selectCriteria } from '../database/searchRecords';
 import type { SessionContext, UserContext } from './CommandContext';
 import { assertWithinLimit } from './limits';
-import {
-  buildCreatedRow,
-  buildMergedRow,
-  deleteRecord,
-  findRecord,
-  matchRecord,
-  requireRecord,
-} from './records';
+import { createRecord, deleteRecord, matchRecord, requireRecord } from './records';
 import { assertCanManageRecord, readSearch, writeSearch } from './searchAccess';
+import { buildCreatedRow, buildMergedRow } from './versionedRows';
 
 export function listCriteria(context: UserContext, searchId: string): Promise<Criterion[]> {
   return readSearch(context, searchId, selectCriteria);
@@ -33,18 +27,19 @@ export function createCriterion(
   searchId: string,
   creation: CriterionCreation,
 ): Promise<Criterion> {
-  return writeSearch(context, searchId, async (access) => {
-    const storedCriterion = await findRecord(access, 'criterion', creation.id);
-    if (storedCriterion) return storedCriterion;
+  return createRecord(
+    context,
+    { searchId, recordType: 'criterion', id: creation.id },
+    async (access) => {
+      const { transaction } = access;
+      const criterionCount = await transaction.$count(criteria, eq(criteria.searchId, searchId));
+      assertWithinLimit(criterionCount + 1, MAX_CRITERIA_PER_SEARCH, 'criteria per search');
 
-    const { transaction } = access;
-    const criterionCount = await transaction.$count(criteria, eq(criteria.searchId, searchId));
-    assertWithinLimit(criterionCount + 1, MAX_CRITERIA_PER_SEARCH, 'criteria per search');
-
-    const criterion = buildCreatedRow(access, context, creation);
-    await transaction.insert(criteria).values(criterion);
-    return criterion;
-  });
+      const criterion = buildCreatedRow(access, context, creation);
+      await transaction.insert(criteria).values(criterion);
+      return criterion;
+    },
+  );
 }
 
 /** Any member may change `order`; only the owner or the creator may change `name`. */

@@ -1,12 +1,14 @@
 import { and, eq } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 
 import { runTransaction, type Transaction } from '../database/Database';
 import { users } from '../database/schema';
 import type { UserContext } from './CommandContext';
 import { lockUser, lockUserSearches, type SearchRow } from './locks';
-import { deleteOrphanedFiles } from './orphanedFiles';
+import { deleteFiles } from './orphanedFiles';
 import { insertTombstone, TABLE_BY_RECORD_TYPE } from './records';
 import { purgeSearch } from './searches';
+import { getSearchDirectoryKey } from './storageKeys';
 import { anonymizeTextConflicts } from './textConflicts';
 
 /** Keeps what the user added to someone else's search, without its author. */
@@ -31,14 +33,18 @@ async function anonymizeMember(
 
 export async function deleteAccount(context: UserContext): Promise<void> {
   const { database, clock, userId } = context;
-  await runTransaction(database, async (transaction) => {
+  const deletedSearches = await runTransaction(database, async (transaction) => {
     await lockUser(transaction, userId);
-    for (const search of await lockUserSearches(transaction, userId, clock.getTime())) {
-      if (search.ownerId === userId) await purgeSearch(transaction, search.id);
-      else await anonymizeMember(transaction, search, userId);
-    }
+    const [ownedSearches, joinedSearches] = partition(
+      await lockUserSearches(transaction, userId, clock.getTime()),
+      ({ ownerId }) => ownerId === userId,
+    );
+    for (const search of ownedSearches) await purgeSearch(transaction, search.id);
+    for (const search of joinedSearches) await anonymizeMember(transaction, search, userId);
     // Cascades to sessions and memberships, and from memberships to priorities and ratings.
     await transaction.delete(users).where(eq(users.id, userId));
+    return ownedSearches;
   });
-  await deleteOrphanedFiles(context);
+  const directoryKeys = deletedSearches.map(({ id }) => getSearchDirectoryKey(id));
+  await deleteFiles(context, directoryKeys);
 }

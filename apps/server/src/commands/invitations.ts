@@ -88,8 +88,9 @@ export function revokeInvitation(
     assertCanManageSearch(access);
     const filter = and(eq(invitations.searchId, searchId), eq(invitations.id, invitationId));
     const [invitation] = await access.transaction.select().from(invitations).where(filter);
-    if (!invitation)
+    if (!invitation) {
       throw new ApiError('not_found', `the search has no invitation ${invitationId}`);
+    }
 
     if (invitation.state === 'pending') {
       await access.transaction.update(invitations).set({ state: 'revoked' }).where(filter);

@@ -8,6 +8,10 @@ import { memberships, searches, users } from '../database/schema';
 
 export type SearchRow = typeof searches.$inferSelect;
 
+export function rejectDeletedUser(userId: string): never {
+  throw new ApiError('unauthorized', `user ${userId} is deleted`);
+}
+
 /**
  * Serializes the commands that add to or iterate over the user's memberships. `no key update` does
  * not block the foreign key checks of a write that already holds a search lock.
@@ -18,8 +22,7 @@ export async function lockUser(transaction: Transaction, userId: string): Promis
     .from(users)
     .where(eq(users.id, userId))
     .for('no key update');
-  if (!user) throw new ApiError('unauthorized', `user ${userId} is deleted`);
-  return user;
+  return user ?? rejectDeletedUser(userId);
 }
 
 /**

@@ -2,6 +2,7 @@ import type { Photo } from '@property-visit-notes/domain';
 import type { PhotoParams } from '@property-visit-notes/protocol';
 
 import { ApiError } from '../ApiError';
+import { discardWrites } from '../database/Database';
 import { photos } from '../database/schema';
 import type { UserContext } from './CommandContext';
 import { encodePhoto } from './encodePhoto';
@@ -24,8 +25,9 @@ export function authorizeDownload(
 ): Promise<Photo> {
   return readSearch(context, searchId, async (access) => {
     const photo = await requireRecord(access, 'photo', photoId);
-    if (photo.remoteKey === null)
+    if (photo.remoteKey === null) {
       throw new ApiError('not_found', `photo ${photoId} is not uploaded`);
+    }
     return photo;
   });
 }
@@ -42,7 +44,7 @@ export async function storePhotoFile(
   await writeSearch(context, searchId, async (access) => {
     const photo = await requireRecord(access, 'photo', photoId);
     assertCanManageRecord(access, photo);
-    if (photo.remoteKey !== null) return;
+    if (photo.remoteKey !== null) return discardWrites(access.transaction);
 
     for (const size of PHOTO_SIZES) {
       await context.fileStorage.writeFile(getPhotoKey(photo, size), contentBySize[size]);

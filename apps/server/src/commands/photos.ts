@@ -6,17 +6,11 @@ import { photos } from '../database/schema';
 import { selectPhotos } from '../database/searchRecords';
 import type { SessionContext, UserContext } from './CommandContext';
 import { assertWithinLimit } from './limits';
-import { deleteOrphanedFiles, markFilesOrphaned } from './orphanedFiles';
-import {
-  buildCreatedRow,
-  buildMergedRow,
-  deleteRecord,
-  findRecord,
-  matchRecord,
-  requireRecord,
-} from './records';
+import { deleteFiles } from './orphanedFiles';
+import { createRecord, deleteRecord, matchRecord, requireRecord } from './records';
 import { assertCanManageRecord, readSearch, writeSearch } from './searchAccess';
-import { getPhotoKey, PHOTO_SIZES } from './storageKeys';
+import { getPhotoKeys } from './storageKeys';
+import { buildCreatedRow, buildMergedRow } from './versionedRows';
 
 export function matchVisitPhotos(searchId: string, visitId: string): SQL | undefined {
   return and(eq(photos.searchId, searchId), eq(photos.visitId, visitId));
@@ -31,21 +25,22 @@ export function createPhoto(
   searchId: string,
   creation: PhotoCreation,
 ): Promise<Photo> {
-  return writeSearch(context, searchId, async (access) => {
-    const storedPhoto = await findRecord(access, 'photo', creation.id);
-    if (storedPhoto) return storedPhoto;
+  return createRecord(
+    context,
+    { searchId, recordType: 'photo', id: creation.id },
+    async (access) => {
+      const visit = await requireRecord(access, 'visit', creation.visitId);
+      const photoCount = await access.transaction.$count(
+        photos,
+        matchVisitPhotos(searchId, visit.id),
+      );
+      assertWithinLimit(photoCount + 1, MAX_PHOTOS_PER_VISIT, 'photos per visit');
 
-    const visit = await requireRecord(access, 'visit', creation.visitId);
-    const photoCount = await access.transaction.$count(
-      photos,
-      matchVisitPhotos(searchId, visit.id),
-    );
-    assertWithinLimit(photoCount + 1, MAX_PHOTOS_PER_VISIT, 'photos per visit');
-
-    const photo = buildCreatedRow(access, context, creation);
-    await access.transaction.insert(photos).values(photo);
-    return { ...photo, remoteKey: null };
-  });
+      const photo = buildCreatedRow(access, context, creation);
+      await access.transaction.insert(photos).values(photo);
+      return { ...photo, remoteKey: null };
+    },
+  );
 }
 
 export function updatePhoto(
@@ -70,11 +65,8 @@ export async function deletePhoto(
   context: UserContext,
   { searchId, photoId }: PhotoParams,
 ): Promise<void> {
-  await writeSearch(context, searchId, async (access) => {
-    const photo = await deleteRecord(access, 'photo', photoId);
-    if (!photo) return;
-    const keys = PHOTO_SIZES.map((size) => getPhotoKey(photo, size));
-    await markFilesOrphaned(access.transaction, keys);
-  });
-  await deleteOrphanedFiles(context);
+  const photo = await writeSearch(context, searchId, (access) =>
+    deleteRecord(access, 'photo', photoId),
+  );
+  if (photo) await deleteFiles(context, getPhotoKeys(photo));
 }

@@ -9,8 +9,9 @@ import { and, eq } from 'drizzle-orm';
 import { priorities } from '../database/schema';
 import { selectPriorities } from '../database/searchRecords';
 import type { SessionContext, UserContext } from './CommandContext';
-import { buildMergedRow, requireRecord } from './records';
+import { requireRecord } from './records';
 import { matchMember, readSearch, writeSearch } from './searchAccess';
+import { buildMergedRow } from './versionedRows';
 
 export function listPriorities(context: UserContext, searchId: string): Promise<Priority[]> {
   return readSearch(context, searchId, selectPriorities);

@@ -5,11 +5,12 @@ import { eq } from 'drizzle-orm';
 import { runTransaction } from '../database/Database';
 import { memberships, users } from '../database/schema';
 import type { UserContext } from './CommandContext';
-import { lockUser, lockUserSearches } from './locks';
+import { lockUser, lockUserSearches, rejectDeletedUser } from './locks';
 import { matchMember } from './searchAccess';
 
-export function getProfile({ database, userId }: UserContext): Promise<UserProfile> {
-  return runTransaction(database, (transaction) => lockUser(transaction, userId));
+export async function getProfile({ database, userId }: UserContext): Promise<UserProfile> {
+  const [user] = await database.select().from(users).where(eq(users.id, userId));
+  return user ?? rejectDeletedUser(userId);
 }
 
 export function updateProfile(

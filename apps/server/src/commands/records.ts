@@ -1,18 +1,12 @@
 // What criteria, visits and photos have in common: an id chosen by the phone, and a tombstone.
-import {
-  type ChangeAuthor,
-  createFieldVersions,
-  type FieldChanges,
-  type FieldVersions,
-  mergeChanges,
-  type Tombstone,
-} from '@property-visit-notes/protocol';
+import type { Tombstone } from '@property-visit-notes/protocol';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
 
 import { ApiError } from '../ApiError';
+import { discardWrites } from '../database/Database';
 import { criteria, photos, tombstones, visits } from '../database/schema';
-import { assertCanManageRecord, type SearchAccess } from './searchAccess';
+import type { UserContext } from './CommandContext';
+import { assertCanManageRecord, type SearchAccess, writeSearch } from './searchAccess';
 
 export const TABLE_BY_RECORD_TYPE = { criterion: criteria, visit: visits, photo: photos };
 
@@ -20,12 +14,6 @@ type RecordType = keyof typeof TABLE_BY_RECORD_TYPE;
 type RecordTable = (typeof TABLE_BY_RECORD_TYPE)[RecordType];
 export type RecordRow<Type extends RecordType> =
   (typeof TABLE_BY_RECORD_TYPE)[Type]['$inferSelect'];
-
-interface MergeColumns {
-  fieldVersions: FieldVersions;
-  updatedAt: number;
-  syncTimestamp: number;
-}
 
 export function matchRecord(table: RecordTable, searchId: string, id: string): SQL | undefined {
   return and(eq(table.searchId, searchId), eq(table.id, id));
@@ -44,25 +32,30 @@ async function selectRecord<Type extends RecordType>(
   return row;
 }
 
-/** Returns undefined for an id that was never used. Throws `record_deleted` for a deleted one. */
-export async function findRecord<Type extends RecordType>(
-  access: SearchAccess,
-  recordType: Type,
+async function assertNotDeleted(
+  { transaction, searchId }: SearchAccess,
+  recordType: RecordType,
   id: string,
-): Promise<RecordRow<Type> | undefined> {
-  const record = await selectRecord(access, recordType, id);
-  if (record) return record;
-
-  const tombstoneCount = await access.transaction.$count(
+): Promise<void> {
+  const tombstoneCount = await transaction.$count(
     tombstones,
     and(
-      eq(tombstones.searchId, access.searchId),
+      eq(tombstones.searchId, searchId),
       eq(tombstones.recordType, recordType),
       eq(tombstones.recordId, id),
     ),
   );
   if (tombstoneCount > 0) throw new ApiError('record_deleted', `${recordType} ${id} is deleted`);
-  return undefined;
+}
+
+/** Throws `record_deleted` for a deleted id, and `not_found` for one that was never used. */
+export async function rejectMissingRecord(
+  access: SearchAccess,
+  recordType: RecordType,
+  id: string,
+): Promise<never> {
+  await assertNotDeleted(access, recordType, id);
+  throw new ApiError('not_found', `the search has no ${recordType} ${id}`);
 }
 
 export async function requireRecord<Type extends RecordType>(
@@ -70,9 +63,25 @@ export async function requireRecord<Type extends RecordType>(
   recordType: Type,
   id: string,
 ): Promise<RecordRow<Type>> {
-  const record = await findRecord(access, recordType, id);
-  if (!record) throw new ApiError('not_found', `the search has no ${recordType} ${id}`);
-  return record;
+  const record = await selectRecord(access, recordType, id);
+  return record ?? rejectMissingRecord(access, recordType, id);
+}
+
+/** For an id that exists, returns the stored row and leaves the search's `syncTimestamp` as it was. */
+export function createRecord<Type extends RecordType>(
+  context: UserContext,
+  { searchId, recordType, id }: { searchId: string; recordType: Type; id: string },
+  insertRecord: (access: SearchAccess) => Promise<RecordRow<Type>>,
+): Promise<RecordRow<Type>> {
+  return writeSearch(context, searchId, async (access) => {
+    const storedRecord = await selectRecord(access, recordType, id);
+    if (storedRecord) {
+      await discardWrites(access.transaction);
+      return storedRecord;
+    }
+    await assertNotDeleted(access, recordType, id);
+    return insertRecord(access);
+  });
 }
 
 export async function insertTombstone(
@@ -102,36 +111,4 @@ export async function deleteRecord<Type extends RecordType>(
   }
   await insertTombstone(access, { recordType, recordId: id });
   return record;
-}
-
-/** Returns the row to insert for the body of a POST. */
-export function buildCreatedRow<Creation extends { id: string; sequence?: number }>(
-  { searchId, syncTimestamp }: SearchAccess,
-  author: ChangeAuthor,
-  creation: Creation,
-): Creation & MergeColumns & { searchId: string; createdBy: string } {
-  const fields = omit(creation, ['id', 'sequence']);
-  return {
-    ...creation,
-    searchId,
-    createdBy: author.userId,
-    fieldVersions: createFieldVersions(fields, author, creation.sequence),
-    updatedAt: 0,
-    syncTimestamp,
-  };
-}
-
-/** Returns `row` with the changes of a PATCH merged into its columns. */
-export function buildMergedRow<Row extends { fieldVersions: FieldVersions }>(
-  { syncTimestamp }: SearchAccess,
-  author: ChangeAuthor,
-  row: Row,
-  changes: FieldChanges,
-): Row & MergeColumns {
-  const { fields, fieldVersions, updatedAt } = mergeChanges(
-    { fields: row, fieldVersions: row.fieldVersions },
-    changes,
-    { ...author, syncTimestamp },
-  );
-  return { ...fields, fieldVersions, updatedAt, syncTimestamp };
 }

@@ -9,12 +9,12 @@ import { eq } from 'drizzle-orm';
 import { ApiError } from '../ApiError';
 import { acquireAdvisoryLock, runTransaction, type Transaction } from '../database/Database';
 import { memberships, searches, searchTombstones } from '../database/schema';
+import { selectSearchState } from '../database/selectSearchState';
 import { toIsoString } from '../time';
 import type { SessionContext, UserContext } from './CommandContext';
 import { assertWithinLimit } from './limits';
 import { lockSearch, lockUser } from './locks';
-import { deleteOrphanedFiles, markFilesOrphaned } from './orphanedFiles';
-import { buildMergedRow } from './records';
+import { deleteFiles } from './orphanedFiles';
 import {
   assertCanManageSearch,
   authorizeMember,
@@ -24,6 +24,7 @@ import {
   writeSearch,
 } from './searchAccess';
 import { getSearchDirectoryKey } from './storageKeys';
+import { buildMergedRow } from './versionedRows';
 
 /** Orders the creation and the deletion of one id, which may both find no row to lock. */
 function lockSearchId(transaction: Transaction, searchId: string): Promise<void> {
@@ -73,11 +74,7 @@ export function createSearch(context: SessionContext, creation: SearchCreation):
       // Not `membership_required`, on which the phone would erase its only copy of the search.
       throw new ApiError('permission_denied', `search id ${id} is not available`);
     }
-    const tombstoneCount = await transaction.$count(
-      searchTombstones,
-      eq(searchTombstones.searchId, id),
-    );
-    if (tombstoneCount > 0) throw createMembershipError();
+    if ((await selectSearchState(transaction, id)) === 'deleted') throw createMembershipError();
 
     const ownedCount = await transaction.$count(searches, eq(searches.ownerId, userId));
     assertWithinLimit(ownedCount + 1, MAX_OWNED_SEARCHES, 'owned searches per account');
@@ -102,7 +99,6 @@ export function updateSearch(
 export async function purgeSearch(transaction: Transaction, searchId: string): Promise<void> {
   await transaction.delete(searches).where(eq(searches.id, searchId));
   await transaction.insert(searchTombstones).values({ searchId }).onConflictDoNothing();
-  await markFilesOrphaned(transaction, [getSearchDirectoryKey(searchId)]);
 }
 
 export async function deleteSearch(context: UserContext, searchId: string): Promise<void> {
@@ -112,5 +108,5 @@ export async function deleteSearch(context: UserContext, searchId: string): Prom
     if (search) assertCanManageSearch(await authorizeMember(transaction, search, context.userId));
     await purgeSearch(transaction, searchId);
   });
-  await deleteOrphanedFiles(context);
+  await deleteFiles(context, [getSearchDirectoryKey(searchId)]);
 }

@@ -44,18 +44,6 @@ export async function createSession(
   return { ...(await issueTokenPair(transaction, id, 0, nowMs)), user };
 }
 
-export async function authenticateSession(
-  context: CommandContext,
-  sessionToken: string,
-): Promise<SessionContext> {
-  const [session] = await context.preparedQueries.selectSession({
-    sessionTokenHash: hashToken(sessionToken),
-    now: toIsoString(context.clock.getTime()),
-  });
-  if (!session) throw new ApiError('unauthorized', 'the session token is unknown or expired');
-  return { ...context, ...session };
-}
-
 function rejectRefreshToken(): never {
   throw new ApiError('unauthorized', 'refreshToken is unknown or expired');
 }

@@ -1,5 +1,7 @@
 import type { RemoteChanges, SearchList } from '@property-visit-notes/protocol';
+import { compact } from 'es-toolkit';
 
+import { ApiError } from '../ApiError';
 import {
   selectCriteria,
   selectMembers,
@@ -9,19 +11,26 @@ import {
   selectTombstones,
   selectVisits,
 } from '../database/searchRecords';
-import type { UserContext } from './CommandContext';
+import { selectSearchState } from '../database/selectSearchState';
+import { buildSessionParameters, rejectSessionToken } from './authentication';
+import type { CommandContext, UserContext } from './CommandContext';
 import { readSearch } from './searchAccess';
 
-export async function listSearches({
-  preparedQueries,
-  clock,
-  userId,
-}: UserContext): Promise<SearchList> {
-  const searches = await preparedQueries.selectMemberSearches({ userId });
-  return { serverTime: clock.getTime(), searches };
+/** Authenticates in the same query, so that a poll costs one round trip to the database. */
+export async function pollSearches(
+  context: CommandContext,
+  sessionToken: string,
+): Promise<SearchList> {
+  const parameters = buildSessionParameters(context, sessionToken);
+  const rows = await context.preparedQueries.selectSessionSearches(parameters);
+  if (rows.length === 0) rejectSessionToken();
+  return {
+    serverTime: context.clock.getTime(),
+    searches: compact(rows.map(({ search }) => search)),
+  };
 }
 
-export function getChanges(
+function readChanges(
   context: UserContext,
   searchId: string,
   since: number,
@@ -37,4 +46,22 @@ export function getChanges(
     photos: await selectPhotos(access, since),
     tombstones: await selectTombstones(access, since),
   }));
+}
+
+export async function getChanges(
+  context: UserContext,
+  searchId: string,
+  since: number,
+): Promise<RemoteChanges> {
+  try {
+    return await readChanges(context, searchId, since);
+  } catch (error) {
+    // A `since` above 0 shows that the search existed, so an unknown one was lost by a database
+    // restore. On `membership_required` the phone would erase the only remaining copy.
+    const isLost =
+      error instanceof ApiError &&
+      since > 0 &&
+      (await selectSearchState(context.database, searchId)) === 'unknown';
+    throw isLost ? new ApiError('not_found', `the database has no search ${searchId}`) : error;
+  }
 }

@@ -13,6 +13,7 @@ import {
   type VisitParams,
 } from '@property-visit-notes/protocol';
 import { eq } from 'drizzle-orm';
+import { pickBy } from 'es-toolkit';
 
 import { ApiError } from '../ApiError';
 import { photos, visits } from '../database/schema';
@@ -20,12 +21,11 @@ import { selectVisits } from '../database/searchRecords';
 import { MS_PER_DAY } from '../time';
 import type { SessionContext, UserContext } from './CommandContext';
 import { assertWithinLimit } from './limits';
-import { deleteOrphanedFiles, markFilesOrphaned } from './orphanedFiles';
+import { deleteFiles } from './orphanedFiles';
 import { matchVisitPhotos } from './photos';
 import {
-  buildCreatedRow,
+  createRecord,
   deleteRecord,
-  findRecord,
   insertTombstone,
   matchRecord,
   type RecordRow,
@@ -34,6 +34,7 @@ import {
 import { readSearch, type SearchAccess, writeSearch } from './searchAccess';
 import { getVisitDirectoryKey } from './storageKeys';
 import { appendTextConflicts } from './textConflicts';
+import { buildCreatedRow } from './versionedRows';
 
 /** A date that the form accepted on a phone with a fast clock must not be rejected here. */
 const CLOCK_TOLERANCE_MS = MS_PER_DAY;
@@ -47,15 +48,18 @@ function assertValidVisitDate(visitedAt: string, nowMs: number): void {
   }
 }
 
+/** Writes only the columns that differ from `storedVisit`. */
 async function saveVisit(
   { transaction, searchId, syncTimestamp }: SearchAccess,
-  visit: RecordRow<'visit'>,
+  storedVisit: RecordRow<'visit'>,
+  columns: Partial<RecordRow<'visit'>>,
 ): Promise<Visit> {
+  const changedColumns = pickBy(columns, (value, column) => value !== storedVisit[column]);
   await transaction
     .update(visits)
-    .set({ ...visit, syncTimestamp })
-    .where(matchRecord(visits, searchId, visit.id));
-  return visit;
+    .set({ ...changedColumns, syncTimestamp })
+    .where(matchRecord(visits, searchId, storedVisit.id));
+  return { ...storedVisit, ...changedColumns };
 }
 
 export function listVisits(context: UserContext, searchId: string): Promise<Visit[]> {
@@ -67,18 +71,19 @@ export function createVisit(
   searchId: string,
   creation: VisitCreation,
 ): Promise<Visit> {
-  return writeSearch(context, searchId, async (access) => {
-    const storedVisit = await findRecord(access, 'visit', creation.id);
-    if (storedVisit) return storedVisit;
+  return createRecord(
+    context,
+    { searchId, recordType: 'visit', id: creation.id },
+    async (access) => {
+      assertValidVisitDate(creation.visitedAt, context.clock.getTime());
+      const visitCount = await access.transaction.$count(visits, eq(visits.searchId, searchId));
+      assertWithinLimit(visitCount + 1, MAX_VISITS_PER_SEARCH, 'visits per search');
 
-    assertValidVisitDate(creation.visitedAt, context.clock.getTime());
-    const visitCount = await access.transaction.$count(visits, eq(visits.searchId, searchId));
-    assertWithinLimit(visitCount + 1, MAX_VISITS_PER_SEARCH, 'visits per search');
-
-    const visit = buildCreatedRow(access, context, creation);
-    await access.transaction.insert(visits).values(visit);
-    return { ...visit, checklist: {}, textConflicts: [] };
-  });
+      const visit = buildCreatedRow(access, context, creation);
+      await access.transaction.insert(visits).values(visit);
+      return { ...visit, checklist: {}, checklistVersions: {}, textConflicts: [] };
+    },
+  );
 }
 
 export function updateVisit(
@@ -95,7 +100,7 @@ export function updateVisit(
       changes,
       { ...context, syncTimestamp: access.syncTimestamp },
     );
-    return saveVisit(access, {
+    return saveVisit(access, visit, {
       ...fields,
       fieldVersions,
       updatedAt: Math.max(visit.updatedAt, updatedAt),
@@ -120,8 +125,7 @@ export function updateChecklist(
       changes,
       { ...context, syncTimestamp: access.syncTimestamp },
     );
-    return saveVisit(access, {
-      ...visit,
+    return saveVisit(access, visit, {
       checklist: fields,
       checklistVersions: fieldVersions,
       updatedAt: Math.max(visit.updatedAt, updatedAt),
@@ -136,7 +140,7 @@ export function dismissTextConflict(
   return writeSearch(context, searchId, async (access) => {
     const visit = await requireRecord(access, 'visit', visitId);
     const textConflicts = visit.textConflicts.filter(({ id }) => id !== conflictId);
-    await saveVisit(access, { ...visit, textConflicts });
+    await saveVisit(access, visit, { textConflicts });
   });
 }
 
@@ -154,7 +158,6 @@ export async function deleteVisit(
     for (const { id } of visitPhotos) {
       await insertTombstone(access, { recordType: 'photo', recordId: id });
     }
-    await markFilesOrphaned(access.transaction, [getVisitDirectoryKey(searchId, visitId)]);
   });
-  await deleteOrphanedFiles(context);
+  await deleteFiles(context, [getVisitDirectoryKey(searchId, visitId)]);
 }

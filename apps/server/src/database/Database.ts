@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { noop } from 'es-toolkit';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 
 import type { Logger } from '../services/Logger';
 import { DatabaseConnectionError } from './errors';
@@ -30,6 +30,15 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
   return drizzle(pool, DRIZZLE_CONFIG);
 }
 
+/** Each drizzle instance builds its own cache of column names, so a client keeps its instance. */
+const connectionByClient = new WeakMap<PoolClient, NodePgDatabase>();
+
+function getConnection(client: PoolClient): NodePgDatabase {
+  const connection = connectionByClient.get(client) ?? drizzle(client, DRIZZLE_CONFIG);
+  connectionByClient.set(client, connection);
+  return connection;
+}
+
 /** Runs `operation` on one connection of the pool. */
 export async function runOnConnection<Result>(
   database: Database,
@@ -39,7 +48,7 @@ export async function runOnConnection<Result>(
     throw new DatabaseConnectionError(error);
   });
   try {
-    return await operation(drizzle(client, DRIZZLE_CONFIG));
+    return await operation(getConnection(client));
   } finally {
     client.release();
   }
@@ -52,6 +61,11 @@ export function runTransaction<Result>(
   config?: PgTransactionConfig,
 ): Promise<Result> {
   return runOnConnection(database, (connection) => connection.transaction(operation, config));
+}
+
+/** Undoes the writes of `transaction` and releases its locks, so that its commit stores nothing. */
+export async function discardWrites(transaction: Transaction): Promise<void> {
+  await transaction.execute(sql`rollback and chain`);
 }
 
 /** Locks `name` until the transaction ends. For a resource that may have no row to lock yet. */

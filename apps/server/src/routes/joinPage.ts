@@ -1,12 +1,19 @@
 import accepts from '@fastify/accepts';
+import helmet from '@fastify/helmet';
 import { invitationCodeSchema } from '@property-visit-notes/domain';
 import { z } from 'zod';
 
 import { renderJoinPage } from '../templates/joinPage';
 import type { Routes } from './Routes';
 
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: { defaultSrc: ["'none'"], styleSrc: ["'unsafe-inline'"], frameAncestors: ["'none'"] },
+};
+
 export const joinPageRoutes: Routes = async (server, { storeUrls }) => {
   await server.register(accepts);
+  await server.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
 
   // The page never reads the database, so it cannot be used to test whether a code exists.
   server.get('/join/:code', {

@@ -1,8 +1,8 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { ApiError } from '../ApiError';
+import { authenticateSession } from '../commands/authentication';
 import type { CommandContext, SessionContext } from '../commands/CommandContext';
-import { authenticateSession } from '../commands/sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -13,16 +13,23 @@ declare module 'fastify' {
 
 const BEARER_PATTERN = /^Bearer (\S+)$/i;
 
+/** The OpenAPI security requirement of a route that needs a session token. */
+export const SESSION_SECURITY = [{ sessionToken: [] }];
+
+export function getSessionToken({ headers }: FastifyRequest): string {
+  const sessionToken = headers.authorization?.match(BEARER_PATTERN)?.[1];
+  if (!sessionToken) throw new ApiError('unauthorized', 'Authorization must hold a Bearer token');
+  return sessionToken;
+}
+
 /** Makes each route that is later added to `scope` require a session token. */
 export function requireSession(scope: FastifyInstance, context: CommandContext): void {
   scope.decorateRequest('caller');
   scope.addHook('onRoute', (route) => {
-    route.schema = { ...route.schema, security: [{ sessionToken: [] }] };
+    route.schema = { ...route.schema, security: SESSION_SECURITY };
   });
   // `preParsing` runs after the rate limiter, and before the body is read.
   scope.addHook('preParsing', async (request) => {
-    const sessionToken = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
-    if (!sessionToken) throw new ApiError('unauthorized', 'Authorization must hold a Bearer token');
-    request.caller = await authenticateSession(context, sessionToken);
+    request.caller = await authenticateSession(context, getSessionToken(request));
   });
 }

@@ -1,7 +1,6 @@
 import {
   remoteChangesSchema,
   searchCreationSchema,
-  searchListSchema,
   searchParamsSchema,
   searchPatchSchema,
   searchSchema,
@@ -9,15 +8,10 @@ import {
 import { z } from 'zod';
 
 import { createSearch, deleteSearch, getSearch, updateSearch } from '../commands/searches';
-import { getChanges, listSearches } from '../commands/sync';
+import { getChanges } from '../commands/sync';
 import { NO_CONTENT_RESPONSE, type Routes } from './Routes';
 
 export const searchRoutes: Routes = async (server) => {
-  server.get('/searches', {
-    schema: { response: { 200: searchListSchema } },
-    handler: ({ caller }) => listSearches(caller),
-  });
-
   server.post('/searches', {
     schema: { body: searchCreationSchema, response: { 200: searchSchema } },
     handler: ({ caller, body }) => createSearch(caller, body),

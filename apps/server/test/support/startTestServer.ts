@@ -5,9 +5,6 @@ import { systemClock } from '../../src/adapters/systemClock';
 import { buildServer, type ServerOptions } from '../../src/buildServer';
 import { createTestResources } from './createTestResources';
 
-/** Every simulated household has the loopback address, so the limits per address are raised. */
-const LOOPBACK_REQUEST_LIMITS = { requestsPerMinute: 1e6, signInRequestsPerMinute: 1e6 };
-
 export interface TestServerOptions extends Partial<ServerOptions> {
   port?: number;
   isCorsEnabled?: boolean;
@@ -31,7 +28,6 @@ export async function startTestServer({
       fileStorage: await DiskFileStorage.open(photoDirectory),
       signingSecret: environment.SIGNING_SECRET,
       getPublicUrl: getRequestOrigin,
-      requestLimits: LOOPBACK_REQUEST_LIMITS,
       log: { stream: { write: (line) => logLines.push(line) } },
       ...overrides,
     });

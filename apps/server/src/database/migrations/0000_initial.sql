@@ -91,10 +91,6 @@ CREATE TABLE "priorities" (
 	CONSTRAINT "priorities_minimum_stars_range" CHECK ("priorities"."minimum_stars" between 1 and 5)
 );
 --> statement-breakpoint
-CREATE TABLE "orphaned_files" (
-	"key" text PRIMARY KEY NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "photos" (
 	"search_id" text NOT NULL,
 	"id" text NOT NULL,

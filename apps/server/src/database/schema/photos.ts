@@ -30,9 +30,3 @@ export const photos = pgTable(
     check('photos_height_range', isInRange(table.height, 1, MAX_PHOTO_EDGE_PX)),
   ],
 );
-
-/**
- * Storage keys whose records are deleted. Only the files listed here are ever removed, so a server
- * started on an empty or restored database cannot erase the photo directory.
- */
-export const orphanedFiles = pgTable('orphaned_files', { key: text().primaryKey() });
