@@ -2,9 +2,10 @@ import type { ConfigContext } from 'expo/config';
 
 /** Returns app.json unchanged, after checking the environment of a release bundle. */
 export default function getAppConfig({ config }: ConfigContext): ConfigContext['config'] {
-  const { EAS_BUILD_PROFILE, EXPO_PUBLIC_API_URL: apiUrl, NODE_ENV } = process.env;
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   // On EAS Build, Expo CLI defaults NODE_ENV to production for a development build too.
-  const isRelease = NODE_ENV === 'production' && EAS_BUILD_PROFILE !== 'development';
+  const isRelease =
+    process.env.NODE_ENV === 'production' && process.env.EAS_BUILD_PROFILE !== 'development';
   if (isRelease && !apiUrl?.startsWith('https://')) {
     throw new Error(`EXPO_PUBLIC_API_URL must be an HTTPS URL in a release, received ${apiUrl}`);
   }
