@@ -41,7 +41,7 @@ Read the rules with your own life in mind: working from home, letting to visitor
 
 ## Sources
 
-These rules apply to France. From Service-Public.fr, in French:
+These rules apply to mainland France. From Service-Public.fr, in French:
 
 - [Sale of a flat in a copropriété](https://www.service-public.fr/particuliers/vosdroits/F2604), revised 21 August 2025
 - [Who pays the charges after a sale](https://www.service-public.fr/particuliers/vosdroits/F32920), revised 13 February 2026
@@ -50,7 +50,7 @@ These rules apply to France. From Service-Public.fr, in French:
   fr: {
     title: 'Éplucher les papiers de la copropriété',
     bodyMarkdown: `
-Avec l’appartement, vous achetez une part de toit, d’ascenseur et de comptes. Lisez avant de signer.
+Avec l’appartement, vous achetez une part du toit, de l’ascenseur et des comptes. Lisez tout avant de signer.
 
 ## Les pièces à réclamer
 
@@ -75,17 +75,17 @@ Demandez à parler à un membre du conseil syndical. En dix minutes au télépho
 
 ## Qui paie les travaux votés
 
-Le syndic s’adresse à celui qui est propriétaire **le jour où l’appel de fonds est exigible**, même si le vote précède la vente. Demandez l’échéancier. Le vendeur propose de les prendre à sa charge ? Faites-le écrire par le notaire.
+Le syndic s’adresse à celui qui est propriétaire **le jour où l’appel de fonds est exigible**, même si le vote précède la vente. Demandez l’échéancier. Le vendeur propose de payer ces travaux ? Demandez au notaire de l’inscrire dans l’acte.
 
 ## Vérifiez que vos projets sont permis
 
-Relisez le règlement en pensant à votre vie : exercer à domicile, louer à des touristes, poser un parquet, abattre un mur. Assurez-vous que la cave et le parking visités portent bien les numéros des lots vendus, et demandez si la terrasse vous appartient ou si vous n’en avez que la jouissance.
+Relisez le règlement en pensant à ce que vous comptez faire : exercer à domicile, louer à des touristes, poser un parquet, abattre un mur. Assurez-vous que la cave et le parking visités portent bien les numéros des lots vendus, et demandez si la terrasse vous appartient ou si vous n’en avez que la jouissance.
 
 > Des charges faibles ne sont pas toujours bon signe. L’immeuble est peut-être bien géré ; ou bien rien n’y a été réparé depuis vingt ans.
 
 ## Sources
 
-Ces règles s’appliquent en France. D’après Service-Public.fr :
+Ces règles s’appliquent en France métropolitaine. D’après Service-Public.fr :
 
 - [Vente en copropriété](https://www.service-public.fr/particuliers/vosdroits/F2604), fiche du 21 août 2025
 - [Charges lors d’une vente](https://www.service-public.fr/particuliers/vosdroits/F32920), fiche du 13 février 2026

@@ -26,7 +26,7 @@ It must come back within a month when you leave, or two if the entry and exit in
 
 ## The agency’s fee
 
-Your share is at most half of the bill, and it is capped by floor area. In 2026 the cap was €8.07, €10.09 or €12.10 per m², depending on the zone, plus €3.03 for the inventory. Ask for the calculation and check this year’s figures.
+Your share is at most half of the bill, and it is capped by floor area. In 2026 the cap was €8.07, €10.09 or €12.10 per m², depending on the zone, plus €3.03 per m² for the inventory. Ask for the calculation and check this year’s figures.
 
 ## The inventory
 
@@ -43,7 +43,7 @@ Keep the lease, the inventory and those photos together, somewhere you will stil
 
 ## Sources
 
-These rules apply to France. From Service-Public.fr, in French:
+These rules apply to mainland France. From Service-Public.fr, in French:
 
 - [Rent control](https://www.service-public.fr/particuliers/vosdroits/F1314), revised 24 November 2026
 - [Floor area](https://www.service-public.fr/particuliers/vosdroits/F920), revised 1 October 2026
@@ -75,24 +75,24 @@ Sortez aussi votre mètre. Si le bail surestime la surface habitable de plus de 
 
 ## Les honoraires d’agence
 
-Votre part ne dépasse ni la moitié de la facture, ni un plafond lié à la surface. En 2026, il était de 8,07 €, 10,09 € ou 12,10 € par m² selon la zone, plus 3,03 € pour l’état des lieux. Demandez le détail et vérifiez le barème de l’année.
+Votre part ne dépasse ni la moitié de la facture, ni un plafond lié à la surface. En 2026, il était de 8,07 €, 10,09 € ou 12,10 € par m² selon la zone, plus 3,03 € par m² pour l’état des lieux. Demandez le détail et vérifiez le barème de l’année.
 
 ## L’état des lieux
 
 C’est lui qui décidera des retenues à la sortie. Faites-le de jour, avant l’arrivée des cartons.
 
 1. Essayez chaque robinet, prise, volet, serrure et appareil.
-2. Exigez des mots précis : « rayure de 10 cm sous la fenêtre » plutôt que « état d’usage ».
+2. Exigez des mots précis : « rayure de 10 cm sous la fenêtre » plutôt qu’un vague « état d’usage ».
 3. Photographiez défauts et compteurs, comptez les clés.
 4. Relisez tout avant de signer, et repartez avec votre exemplaire.
 
-Un oubli ? Vous avez **10 jours** pour demander à le compléter et, pour le chauffage, le premier mois de la période de chauffe. Faites-le par écrit, photos à l’appui.
+Un oubli ? Vous avez **10 jours** pour demander à compléter l’état des lieux et, pour le chauffage, le premier mois de la période de chauffe. Faites-le par écrit, photos à l’appui.
 
 Rangez ensemble le bail, l’état des lieux et ces photos, là où vous saurez les retrouver dans cinq ans.
 
 ## Sources
 
-Ces règles s’appliquent en France. D’après Service-Public.fr :
+Ces règles s’appliquent en France métropolitaine. D’après Service-Public.fr :
 
 - [Encadrement des loyers](https://www.service-public.fr/particuliers/vosdroits/F1314), fiche du 24 novembre 2026
 - [Surface habitable](https://www.service-public.fr/particuliers/vosdroits/F920), fiche du 1er octobre 2026

@@ -38,7 +38,7 @@ The bank’s offer stands for at least 30 days. You can accept it from the **ele
 
 ## Sources
 
-These rules apply to France. From Service-Public.fr, in French:
+These rules apply to mainland France. From Service-Public.fr, in French:
 
 - [The offer](https://www.service-public.fr/particuliers/vosdroits/F2753), revised 16 October 2026
 - [The preliminary contract](https://www.service-public.fr/particuliers/vosdroits/F2965), revised 10 April 2026
@@ -54,7 +54,7 @@ Trois signatures séparent la visite de l’acte de vente. Sachez à quoi chacun
 
 ## L’offre d’achat
 
-Faites-la par écrit : désignation du bien, prix, date et durée de validité. Appuyez une baisse sur des faits tirés de vos visites : biens comparables, devis d’électricité, travaux votés. Joignez la simulation de votre banque, car un vendeur préfère un acheteur qui ira au bout.
+Faites-la par écrit : désignation du bien, prix, date et durée de validité. Justifiez un prix plus bas par des faits tirés de vos visites : biens comparables, devis d’électricité, travaux votés. Joignez la simulation de votre banque, car un vendeur préfère un acheteur qui ira au bout.
 
 **Ne versez rien à ce stade :** tout paiement rend l’offre nulle. Et n’en faites qu’une à la fois. Une fois reçue par le vendeur, elle ne peut plus être retirée.
 
@@ -62,13 +62,13 @@ Faites-la par écrit : désignation du bien, prix, date et durée de validité. 
 
 L’avant-contrat fixe les conditions de la vente. L’usage est de verser 5 à 10 % du prix. Demandez le projet quelques jours avant, et soumettez vos questions au notaire.
 
-Vérifiez qu’il reprend tout ce qui vous a été promis, de la cuisine équipée à la cave, et que la date de signature s’accorde avec votre déménagement. C’est maintenant qu’il se corrige.
+Vérifiez qu’il reprend tout ce qui vous a été promis, de la cuisine équipée à la cave, et que la date de signature s’accorde avec votre déménagement. C’est le moment de le faire corriger.
 
 L’acheteur non professionnel dispose ensuite de **10 jours calendaires** pour se rétracter par lettre recommandée. Le délai part du lendemain de la première présentation du courrier, et non du jour où vous le retirez. Profitez-en pour relire les diagnostics et confirmer vos devis.
 
 ## Le prêt
 
-Si vous empruntez, la condition suspensive de prêt est obligatoire. Elle dure au moins un mois, le plus souvent 45 à 60 jours. Si une demande conforme au contrat est refusée, la somme versée vous revient. Sollicitez donc exactement le montant et la durée prévus, et conservez chaque réponse.
+Si vous empruntez, la condition suspensive de prêt est obligatoire. Elle dure au moins un mois, le plus souvent 45 à 60 jours. Si une demande conforme au contrat est refusée, la somme versée vous est restituée. Sollicitez donc exactement le montant et la durée prévus, et conservez chaque réponse.
 
 La banque maintient son offre 30 jours au minimum. Vous ne pouvez l’accepter qu’à partir du **onzième jour**.
 
@@ -82,7 +82,7 @@ La banque maintient son offre 30 jours au minimum. Vous ne pouvez l’accepter q
 
 ## Sources
 
-Ces règles s’appliquent en France. D’après Service-Public.fr :
+Ces règles s’appliquent en France métropolitaine. D’après Service-Public.fr :
 
 - [Offre d’achat](https://www.service-public.fr/particuliers/vosdroits/F2753), fiche du 16 octobre 2026
 - [Avant-contrat](https://www.service-public.fr/particuliers/vosdroits/F2965), fiche du 10 avril 2026

@@ -18,7 +18,7 @@ A locked cellar or a sealed attic has not passed: it has simply not been inspect
 | --- | --- | --- |
 | Energy (DPE) | Nearly always | 10 years |
 | Lead | Built before 1949 | 1 year, if lead is found |
-| Gas, wiring | Over 15 years old | 3 years |
+| Gas, wiring | Installed over 15 years ago | 3 years |
 | Risks | In a risk zone | 6 months |
 | Termites | In a listed zone | 6 months |
 
@@ -39,7 +39,7 @@ A fault in a report is rarely a reason to walk away. It is a cost to put a figur
 
 ## Sources
 
-These rules apply to France. From Service-Public.fr, in French:
+These rules apply to mainland France. From Service-Public.fr, in French:
 
 - [DPE](https://www.service-public.fr/particuliers/vosdroits/F16096), revised 1 January 2026
 - [Energy audit](https://www.service-public.fr/particuliers/vosdroits/F37110), revised 14 September 2026
@@ -58,17 +58,17 @@ These rules apply to France. From Service-Public.fr, in French:
     bodyMarkdown: `
 Dix minutes de lecture vous disent où regarder, et vous épargnent parfois le déplacement.
 
-## Réclamez-les dès le rendez-vous
+## Réclamez-les en prenant rendez-vous
 
 Faites-vous envoyer le dossier complet, pas seulement l’étiquette énergie. Vérifiez l’adresse et la date de chaque rapport, puis allez droit aux conclusions et à la liste des pièces que le diagnostiqueur n’a pas pu voir.
 
-Une cave fermée ou des combles inaccessibles n’ont pas été jugés sains : personne ne les a examinés. Demandez qu’ils soient ouverts à votre venue, et vérifiez que la surface du DPE est proche de celle de l’annonce.
+Une cave fermée ou des combles inaccessibles n’ont pas été jugés sains : personne ne les a examinés. Demandez à y accéder le jour de la visite, et vérifiez que la surface du DPE est proche de celle de l’annonce.
 
 | Rapport | Exigé | Validité (vente) |
 | --- | --- | --- |
 | DPE | Presque toujours | 10 ans |
-| Plomb | Bâti avant 1949 | 1 an, s’il y en a |
-| Gaz, électricité | Au-delà de 15 ans | 3 ans |
+| Plomb | Construit avant 1949 | 1 an en présence de plomb |
+| Gaz, électricité | Installation de plus de 15 ans | 3 ans |
 | Risques | En zone à risque | 6 mois |
 | Termites | En zone délimitée | 6 mois |
 
@@ -78,7 +78,7 @@ Un permis de construire antérieur à juillet 1997 impose aussi un état d’ami
 
 - **Un DPE ancien.** S’il date d’avant juillet 2021, il est périmé.
 - **Une maison classée E, F ou G.** Le vendeur doit fournir en plus un audit énergétique. Lisez les travaux proposés avant de craquer pour le jardin.
-- **L’état des risques.** Lorsqu’il est exigé, il vous est dû dès la première visite. S’il parle d’inondation, demandez quand l’eau est entrée pour la dernière fois.
+- **L’état des risques.** Lorsqu’il est exigé, il doit vous être remis dès la première visite. S’il parle d’inondation, demandez quand l’eau est entrée pour la dernière fois.
 - **Une fosse septique.** Le contrôle doit avoir moins de trois ans. En cas de non-conformité, les travaux sont à faire dans l’année suivant la vente : chiffrez-les d’abord.
 
 ## Tirez-en vos questions
@@ -89,7 +89,7 @@ Une anomalie justifie rarement de renoncer ; elle se chiffre. Retenez les trois 
 
 ## Sources
 
-Ces règles s’appliquent en France. D’après Service-Public.fr :
+Ces règles s’appliquent en France métropolitaine. D’après Service-Public.fr :
 
 - [DPE](https://www.service-public.fr/particuliers/vosdroits/F16096), fiche du 1er janvier 2026
 - [Audit énergétique](https://www.service-public.fr/particuliers/vosdroits/F37110), fiche du 14 septembre 2026

@@ -40,7 +40,7 @@ Ask how applications are chosen and when you will hear back. Check what the char
 
 ## Source
 
-These rules apply to France. From Service-Public.fr, in French:
+These rules apply to mainland France. From Service-Public.fr, in French:
 
 - [Documents a landlord may request](https://www.service-public.fr/particuliers/vosdroits/F1169), revised 10 April 2025
 `,
@@ -48,13 +48,13 @@ These rules apply to France. From Service-Public.fr, in French:
   fr: {
     title: 'Louer : arriver avec un dossier prêt',
     bodyMarkdown: `
-Un bon logement part souvent au premier dossier complet. Ayez le vôtre dans votre téléphone.
+Un bon logement revient souvent au premier dossier complet. Gardez le vôtre sur votre téléphone.
 
 ## Ce que le bailleur peut demander
 
 La loi fixe une liste limitative de justificatifs. En pratique, préparez :
 
-1. **Une pièce d’identité**, carte ou passeport.
+1. **Une pièce d’identité**, comme la carte d’identité ou le passeport.
 2. **Un justificatif de domicile**, un seul.
 3. **Une preuve de votre activité**, comme le contrat de travail.
 4. **Vos justificatifs de ressources** : les trois derniers bulletins de salaire et l’avis d’imposition.
@@ -72,17 +72,17 @@ N’envoyez rien à un inconnu : retrouvez vous-même le numéro de l’agence, 
 ## Donnez envie de dire oui
 
 - Rassemblez tout dans un seul PDF à votre nom, dans l’ordre ci-dessus.
-- Ouvrez par cinq lignes : les occupants, votre métier, les revenus du foyer, la date d’entrée souhaitée et votre téléphone.
-- Barrez chaque page de la mention « réservé à un dossier de location », datée, pour décourager les usurpations.
+- Présentez-vous en cinq lignes : les occupants, votre métier, les revenus du foyer, la date d’entrée souhaitée et votre téléphone.
+- Ajoutez en filigrane la date et la mention « réservé à un dossier de location », pour décourager les usurpations.
 - Expliquez d’emblée ce qui sort de l’ordinaire : période d’essai, revenus d’indépendant.
 
 ## Le jour de la visite
 
-Demandez comment les dossiers sont départagés, et quand vous aurez la réponse. Vérifiez ce que couvrent les charges : avec ou sans chauffage, le classement de deux loyers peut s’inverser. Le logement vous plaît ? Envoyez le dossier depuis le trottoir, avec un mot qui rappelle votre passage. Relancez une fois, deux jours plus tard, et continuez à visiter.
+Demandez comment les dossiers sont départagés, et quand vous aurez la réponse. Vérifiez ce que couvrent les charges : avec ou sans chauffage, le classement de deux loyers peut s’inverser. Le logement vous plaît ? Envoyez le dossier dès la sortie, avec un mot qui rappelle votre passage. Relancez une fois, deux jours plus tard, et continuez à visiter.
 
 ## Source
 
-Ces règles s’appliquent en France. D’après Service-Public.fr :
+Ces règles s’appliquent en France métropolitaine. D’après Service-Public.fr :
 
 - [Justificatifs du futur locataire](https://www.service-public.fr/particuliers/vosdroits/F1169), fiche du 10 avril 2025
 `,

@@ -40,7 +40,7 @@ Afterwards, ask each visitor one question: what would stop you from making an of
 
 ## Sources
 
-These rules apply to France. From Service-Public.fr, in French:
+These rules apply to mainland France. From Service-Public.fr, in French:
 
 - [What a listing must show](https://www.service-public.fr/particuliers/vosdroits/F32061), revised 12 September 2025
 - [Agency mandates](https://www.service-public.fr/particuliers/vosdroits/F1550), revised 19 September 2025
@@ -50,11 +50,11 @@ These rules apply to France. From Service-Public.fr, in French:
   fr: {
     title: 'Vendre : regarder son bien en acheteur',
     bodyMarkdown: `
-Vos acheteurs visiteront les biens concurrents du vôtre. Passez-y avant eux.
+Vos acheteurs visiteront les biens concurrents du vôtre. Allez les voir avant eux.
 
 ## Visitez la concurrence
 
-Choisissez cinq biens en vente dans le quartier, de surface et d’époque voisines. Notez chacun sur ce qui frappe un acheteur : lumière, calme, plan, état, extérieur. Puis demandez à un ami sans complaisance de noter le vôtre.
+Choisissez cinq biens en vente dans le quartier, de surface et d’époque comparables. Notez chacun sur ce qui frappe un acheteur : lumière, calme, plan, état, extérieur. Puis demandez à un ami sans complaisance de noter le vôtre.
 
 Comparez les prix au mètre carré, sans oublier qu’il s’agit de prix *demandés*. Une annonce en ligne depuis six mois indique surtout ce que le marché refuse de payer.
 
@@ -62,11 +62,11 @@ Comparez les prix au mètre carré, sans oublier qu’il s’agit de prix *deman
 
 Commandez les diagnostics avant de publier. En France, l’annonce indique le prix, qui paie l’agence, les classes du DPE, l’estimation des dépenses d’énergie et un renvoi vers le site Géorisques.
 
-Laissez sur la table un classeur : avis de taxe foncière, un an de factures d’énergie, factures de travaux et, en copropriété, les procès-verbaux des trois dernières années. Chaque réponse donnée sur place est un argument de moins pour négocier.
+Laissez sur la table un classeur : avis de taxe foncière, un an de factures d’énergie, factures de travaux et, en copropriété, les procès-verbaux d’assemblée générale des trois dernières années. Chaque réponse donnée sur place ôte à l’acheteur un motif de négocier.
 
 ## Prenez le temps de choisir l’agence
 
-Un mandat vous engage en général pour **trois mois**. Demandez trois estimations, et à chaque agent les ventes conclues qui justifient son chiffre. La plus flatteuse ne sert parfois qu’à obtenir votre signature.
+Un mandat vous engage en général pour **trois mois**. Faites faire trois estimations, et demandez à chaque agent quelles ventes conclues justifient la sienne. La plus flatteuse ne sert parfois qu’à obtenir votre signature.
 
 ## Soignez chaque visite
 
@@ -84,7 +84,7 @@ En raccompagnant vos visiteurs, posez une seule question : qu’est-ce qui vous 
 
 ## Sources
 
-Ces règles s’appliquent en France. D’après Service-Public.fr :
+Ces règles s’appliquent en France métropolitaine. D’après Service-Public.fr :
 
 - [Contenu de l’annonce](https://www.service-public.fr/particuliers/vosdroits/F32061), fiche du 12 septembre 2025
 - [Mandat de vente](https://www.service-public.fr/particuliers/vosdroits/F1550), fiche du 19 septembre 2025

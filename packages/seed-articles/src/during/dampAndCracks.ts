@@ -46,7 +46,7 @@ From the garden, look for slipped tiles, a dipping ridge and streaks under the g
   fr: {
     title: 'Repérer l’humidité et les fissures',
     bodyMarkdown: `
-L’eau et les mouvements du bâti font les plus grosses factures. Une lampe suffit à en voir les signes.
+Rien ne coûte plus cher que l’eau et les mouvements du bâti. Une lampe suffit à en repérer les signes.
 
 ## Suivez l’eau
 
@@ -54,25 +54,25 @@ Plaquez la lampe du téléphone contre le mur : la lumière rasante révèle clo
 
 - **Sous les éviers.** Touchez les tuyaux et le fond du meuble : a-t-il gonflé ?
 - **Autour de la douche.** Joints noircis, carreaux décollés ? Allez voir l’autre face de la cloison.
-- **Dans les placards des murs extérieurs.** La moisissure naît où l’air ne circule pas.
-- **Au plafond.** Une auréole ou un affaissement signe le passage de l’eau.
+- **Dans les placards adossés aux murs extérieurs.** La moisissure naît où l’air ne circule pas.
+- **Au plafond.** Une auréole ou un affaissement trahit le passage de l’eau.
 
 | Ce que vous voyez | Cause possible |
 | --- | --- |
 | Points noirs dans les angles | Condensation, manque d’aération |
 | Salpêtre au bas des murs | Remontées capillaires |
-| Auréole brune au plafond | Fuite du toit ou du voisin |
+| Auréole brune au plafond | Fuite en toiture ou chez le voisin |
 | Un seul mur repeint | Une question à poser |
 
 ## Lisez les fissures
 
-Un cheveu dans le plâtre est banal, et le plus souvent sans gravité. Inquiétez-vous d’une fissure qui monte en escalier, traverse le mur, accepte la tranche d’une pièce de monnaie ou s’est rouverte après rebouchage.
+Une microfissure dans le plâtre est banale, et le plus souvent sans gravité. Inquiétez-vous d’une fissure qui monte en escalier, traverse le mur, laisse entrer la tranche d’une pièce de monnaie ou s’est rouverte après rebouchage.
 
 Manœuvrez les portes et les fenêtres voisines. Si elles coincent aussi, le bâtiment travaille peut-être. Photographiez la fissure avec une pièce à côté, pour l’échelle.
 
 ## Dans une maison, de la cave au grenier
 
-Depuis le jardin, cherchez les tuiles déplacées, un faîtage creusé, des coulures sous les gouttières. Dans les combles, guettez le jour, les taches sur la charpente, les petits trous et leur sciure fraîche. À la cave, tout est-il rangé en hauteur ? C’est rarement un hasard.
+Depuis le jardin, cherchez les tuiles déplacées, un faîtage affaissé, des coulures sous les gouttières. Dans les combles, guettez le jour entre les tuiles, les taches sur la charpente, les petits trous et leur sciure fraîche. À la cave, tout est-il rangé en hauteur ? C’est rarement un hasard.
 
 ## Posez trois questions
 

@@ -39,7 +39,7 @@ Ask to go round once more on your own. Then rate your criteria on the pavement, 
   fr: {
     title: 'Les dix premières minutes',
     bodyMarkdown: `
-Lumière, bruit, odeur : ce qu’il faut saisir avant que la visite commence.
+Lumière, bruit, odeur : ce qu’il faut remarquer avant que la visite commence.
 
 ## Dans la rue
 
@@ -49,24 +49,24 @@ Arrivez en avance et faites le tour du pâté de maisons. Cherchez ce qui s’an
 
 Le nez s’habitue en quelques minutes : seule la première inspiration compte. Une odeur de cave évoque l’humidité ; un relent de cuisine, une ventilation paresseuse. Des bougies parfumées ou des fenêtres grandes ouvertes en janvier méritent une question.
 
-Demandez si vous pouvez prendre des photos. Commencez par la porte d’entrée : ce soir, vous saurez où finit un bien et où commence le suivant.
+Demandez si vous pouvez prendre des photos. Commencez par la porte d’entrée : ce soir, en les triant, vous saurez où finit un bien et où commence le suivant.
 
 ## Dans le séjour
 
-1. **Éteignez les lampes.** Pourriez-vous lire ici ? Vérifiez l’exposition, et ce qui se dresse devant les fenêtres. Le soleil d’hiver est bas, et les arbres nus se couvrent en mai.
-2. **Demandez trente secondes de silence.** Écoutez fenêtres fermées, puis ouvertes. Un bon vitrage atténue la rue ; les pas du dessus se corrigent bien plus mal.
+1. **Éteignez les lampes.** Pourriez-vous lire ici ? Vérifiez l’exposition, et ce qui se dresse devant les fenêtres. Le soleil d’hiver est bas, et les arbres nus auront retrouvé leurs feuilles en mai.
+2. **Demandez trente secondes de silence.** Écoutez fenêtres fermées, puis ouvertes. Un bon vitrage atténue le bruit de la rue ; contre les pas du voisin du dessus, il y a peu de remèdes.
 3. **Asseyez-vous.** C’est du canapé que vous profiterez de la vue. Repérez le vis-à-vis.
 4. **Regardez votre téléphone.** Testez le réseau ici, puis là où vous travailleriez.
 
 ## Rejouez une journée ordinaire
 
-Vous rentrez avec les courses et des manteaux trempés : où les posez-vous ? Préparez le café pendant que quelqu’un se douche. Trouvez le mur du lit, le coin du lave-linge, le placard de l’aspirateur. Mesurez ce qui doit rentrer, car de petits meubles agrandissent n’importe quelle pièce.
+Vous rentrez avec les courses et des manteaux trempés : où les posez-vous ? Préparez le café pendant que quelqu’un se douche. Trouvez le mur du lit, le coin du lave-linge, le placard de l’aspirateur. Mesurez ce qui doit y tenir, car de petits meubles agrandissent n’importe quelle pièce.
 
 > Peintures, sols et cuisine se changent. La rue, la lumière et la hauteur sous plafond, non. Réservez votre attention à ce qui restera.
 
 ## Avant de partir
 
-Demandez à refaire un tour sans guide. Puis notez vos critères sur le trottoir, avant que la visite suivante ne brouille celle-ci. Laissez sans note ce que vous n’avez pas pu juger : voilà le programme de la contre-visite.
+Demandez à refaire un tour sans guide. Puis notez le bien dès la sortie, avant que la visite suivante ne brouille celle-ci. Laissez sans note ce que vous n’avez pas pu juger : voilà le programme de la contre-visite.
 `,
   },
 };

@@ -51,7 +51,7 @@ Ask, too, what happens next: are other visits booked, and when does the owner ho
   fr: {
     title: 'Les questions à poser à l’agent',
     bodyMarkdown: `
-Demandez des dates, des montants, des documents : ils s’enjolivent moins qu’un avis.
+Demandez des dates, des montants, des documents : ils sont plus difficiles à enjoliver qu’un avis.
 
 ## Sur l’histoire du bien
 
@@ -62,10 +62,10 @@ Demandez des dates, des montants, des documents : ils s’enjolivent moins qu’
 - Une offre a-t-elle échoué ? Pour quelle raison ?
 - Qu’est-ce qui reste : cuisine, électroménager, place de parking ?
 
-## Sur l’argent
+## Sur les dépenses
 
 - À combien se sont élevées les **charges** l’an dernier, et que couvrent-elles ?
-- Quel est le montant de la **taxe foncière** ? Demandez l’avis.
+- Quel est le montant de la **taxe foncière** ? Demandez l’avis d’imposition.
 - Quels **travaux** sont votés, lesquels sont en discussion ?
 - Le prix s’entend-il honoraires d’agence inclus ?
 
@@ -86,9 +86,9 @@ Vous croisez un voisin ? Demandez-lui ce qu’il changerait ici. Lui n’a rien 
 
 ## Gardez une trace écrite
 
-Saisissez chaque chiffre dans vos notes au moment où vous l’entendez. Le soir même, envoyez un bref courriel qui récapitule les réponses obtenues et les documents promis.
+Saisissez chaque chiffre dans vos notes au moment où vous l’entendez. Le soir même, envoyez un bref e-mail qui récapitule les réponses obtenues et les documents promis.
 
-Profitez-en pour demander la suite : d’autres visites sont-elles prévues, et quand le propriétaire compte-t-il déménager ? Un calendrier qui l’arrange pèse parfois autant qu’une offre plus élevée.
+Profitez-en pour vous renseigner sur la suite : d’autres visites sont-elles prévues, et quand le propriétaire compte-t-il déménager ? Un calendrier qui l’arrange pèse parfois autant qu’une offre plus élevée.
 
 > « Je vais vérifier » est une réponse honnête. « Ne vous inquiétez pas pour ça » invite à reposer la question.
 `,

@@ -29,7 +29,7 @@ Then run the back of your hand around the window frames to find draughts. Mist b
 
 The DPE rates a home from A to G. In mainland France, the lowest classes are being barred from new and renewed leases:
 
-| Class | Cannot be let |
+| Class | No new lease |
 | --- | --- |
 | G | Since 2025 |
 | F | From 2028 |
@@ -43,7 +43,7 @@ Check the date of the report if the heating is electric. The factor applied to e
 
 ## Sources
 
-These rules apply to France. From Service-Public.fr, in French:
+These rules apply to mainland France. From Service-Public.fr, in French:
 
 - [The DPE](https://www.service-public.fr/particuliers/vosdroits/F16096), revised 1 January 2026
 - [Rent control](https://www.service-public.fr/particuliers/vosdroits/F1314), revised 24 November 2026
@@ -52,7 +52,7 @@ These rules apply to France. From Service-Public.fr, in French:
   fr: {
     title: 'Électricité, chauffage et DPE',
     bodyMarkdown: `
-Cinq minutes devant le tableau, les robinets et la chaudière annoncent vos futures factures.
+Tableau électrique, robinets, chaudière : cinq minutes qui en disent long sur vos futures factures.
 
 ## L’électricité
 
@@ -60,7 +60,7 @@ Demandez à voir le tableau, sans rien démonter. Vous cherchez des disjoncteurs
 
 ## L’eau et l’air
 
-Avec l’accord de l’occupant, ouvrez ensemble la douche et un robinet. Observez la pression, le temps que met l’eau chaude, la vitesse d’écoulement. Approchez un mouchoir de la bouche de VMC : si elle aspire, il tient tout seul.
+Avec l’accord de l’occupant, ouvrez en même temps la douche et un robinet. Observez la pression, le temps que met l’eau chaude à arriver, la vitesse d’écoulement. Approchez un mouchoir de la bouche de VMC : si elle aspire, il tient tout seul.
 
 Passez ensuite le dos de la main autour des fenêtres pour sentir les courants d’air. De la buée entre deux vitres trahit un double vitrage qui n’est plus étanche.
 
@@ -75,13 +75,13 @@ Passez ensuite le dos de la main autour des fenêtres pour sentir les courants d
 
 Le DPE classe les logements de A à G. En métropole, les dernières classes sont peu à peu exclues des baux signés ou renouvelés :
 
-| Classe | Location interdite |
+| Classe | Nouveau bail interdit |
 | --- | --- |
 | G | Depuis 2025 |
 | F | À partir de 2028 |
 | E | À partir de 2034 |
 
-Les loyers des logements F et G sont en outre gelés. Cela compte même pour y habiter : à la revente, votre acheteur lira le même tableau.
+Les loyers des logements F et G sont en outre gelés. Cela compte même si vous achetez pour y vivre : à la revente, votre acheteur lira le même tableau.
 
 Le chauffage est électrique ? Regardez la date du DPE. Le coefficient appliqué à l’électricité est passé de 2,3 à 1,9 en 2026, puis à 1,7 le 1er janvier 2027 : une ancienne étiquette peut s’améliorer. La facture, elle, ne bouge pas.
 
@@ -89,7 +89,7 @@ Le chauffage est électrique ? Regardez la date du DPE. Le coefficient appliqué
 
 ## Sources
 
-Ces règles s’appliquent en France. D’après Service-Public.fr :
+Ces règles s’appliquent en France métropolitaine. D’après Service-Public.fr :
 
 - [DPE](https://www.service-public.fr/particuliers/vosdroits/F16096), fiche du 1er janvier 2026
 - [Encadrement des loyers](https://www.service-public.fr/particuliers/vosdroits/F1314), fiche du 24 novembre 2026
