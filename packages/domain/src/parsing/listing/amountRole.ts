@@ -1,5 +1,6 @@
 import { type CategoryPatterns, findCategory, findNearestCategory, type Mention } from './mentions';
 import { excludePrefixes, excludeSuffixes, joinPatterns, matchAny, matchWords } from './patterns';
+import { DWELLING } from './vocabulary';
 
 /** What an amount pays for. A `netPrice` excludes the agency's fees. */
 export type AmountRole = 'price' | 'netPrice' | 'rent' | 'charges' | 'other' | 'unlabelled';
@@ -72,7 +73,7 @@ const ROLES_BY_LABEL: CategoryPatterns<AmountRole> = [
 const ROLES_BY_SUFFIX: CategoryPatterns<AmountRole> = [
   ['other', /^ ?(?:\/|par|le|du|au|per) ?(?:m2|metre|sq|pi2|person|nuit|night)|^ ?(?:psf|pppw)/],
   ['other', /^ (?:ttc )?(?:de |d')(?:honoraires|frais|travaux|caution|depot|taxe|apport|remise)/],
-  ['other', /^ (?:deposit|ground rent)\b(?! ?:| ?[£$€])/],
+  ['other', /^ (?:deposit|ground rent)\b(?! ?:| ?[£$€])|^ (?:offerts?|off|\+ ?vat)\b/],
   ['charges', /^(?: par mois| ?\/ ?mois)? (?:de |pour les )(?:charges?|provisions?|forfait)/],
   ['charges', /^ charges?(?=$|[\n.,)]| \(| comprenant| =| soit)/],
   ['charges', /^\/mo hoa\b|^ service charge(?! ?:| ?£)/],
@@ -102,6 +103,15 @@ const CHARGES_DETAILS = /(\bcharges[a-z ]{0,25})\([^)]{1,120}\)/;
 /** "entre 900 € et 1 300 €": both ends of an estimate. */
 const RANGE_START = /\b(?:entre|between)\s(?:[^a-z]{1,14}(?:euros?|eur)?\s?(?:et|and)\s)?$/;
 
+/** "local average: ": a field whose name says nothing of a price. */
+const OTHER_FIELD = joinPatterns(
+  /\n\W{0,3}/,
+  excludeSuffixes(
+    joinPatterns(/.{0,30}/, matchAny(DWELLING, /tarif|total|montant|soit|vente|location/)),
+  ),
+  /[a-z][a-z' ]{2,30}: $/,
+);
+
 export function findAmountRole(mention: Mention, isRecurring: boolean): AmountRole {
   const { label, textBefore, textAfter } = mention;
   if (OPTIONAL_EXTRA.test(label) || RANGE_START.test(textBefore)) return 'other';
@@ -110,6 +120,6 @@ export function findAmountRole(mention: Mention, isRecurring: boolean): AmountRo
   return (
     findCategory(textAfter, ROLES_BY_SUFFIX) ??
     findNearestCategory(costLabel, ROLES_BY_LABEL) ??
-    'unlabelled'
+    (OTHER_FIELD.test(textBefore) ? 'other' : 'unlabelled')
   );
 }

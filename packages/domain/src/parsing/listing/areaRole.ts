@@ -10,7 +10,7 @@ const FRENCH_PART = matchWords(
   '(?:sejour|salon|salle|cuisine|chambre|suite|bureau|entree|veranda|mezzanine|cellier)s?',
   'buanderie|dressing|reception|exterieur|verger|prairie|espace(?: de vie)?|sdb|palier',
   'varangue|solarium|rooftop|tropezienne|courette|potager|degagement',
-  /(?<!\d )piece|pieces (?:de vie|a vivre)/,
+  /(?<!\d )piece|pieces (?:de vie|a vivre)|niveaux?(?= de $)/,
 );
 const ENGLISH_PART = matchWords(
   '(?:plot|land|lot|garden|terrace|balcony|courtyard|yard|kitchen|lounge|room)s?',
@@ -79,13 +79,15 @@ const FACT_SEPARATOR = /(?:^|[,|/]|\s-) ?$/;
 const COMPLEMENT = /(?:\b(?:de|d'environ|d'env\.?|of|a|sur|to)|[:(])\s?$/;
 /** A list of rooms: "sejour - 30 m2". */
 const PART_ITEM = joinPatterns(/^\W{0,3}/, PART, /[^,|]{0,12}$|[a-z ]{0,25}, $/);
+/** The same list within a sentence: "entree, sejour lumineux, 30 m2". */
+const ROOM_ITEM = /, (?:une? )?(?:sejour|salon|cuisine|chambre|piece de vie)[a-z ]{0,20}, $/;
 /** All that separates the areas of "chambres de 10 m2, 11 m2". */
 const ENUMERATION_LABEL = ', ';
 
 function findRoleByLabel({ label, isAtLineStart }: Mention, valueM2: number): AreaRole {
   if (valueM2 >= MIN_PLOT_AREA_M2 && PLOT_LABEL.test(label)) return 'other';
   if (AREA_FIELD.test(label) || TITLE_LINE.test(label)) return 'living';
-  if (PART_ITEM.test(label) || label === ENUMERATION_LABEL) return 'other';
+  if (PART_ITEM.test(label) || ROOM_ITEM.test(label) || label === ENUMERATION_LABEL) return 'other';
 
   const role = findNearestCategory(label, ROLES_BY_LABEL);
   if (role === 'living') return OVERALL_LABEL.test(label) ? 'overall' : 'living';

@@ -1,10 +1,10 @@
 import { sortBy } from 'es-toolkit';
 
-import { type Count, parseCount } from './counts';
+import { type Count, isCertain, parseCount } from './counts';
 import { findMentions, type Mention } from './mentions';
 import { ORDINAL, parseOrdinal } from './ordinals';
 import { captureGroup, excludeSuffixes, joinPatterns, matchAny, repeatPattern } from './patterns';
-import { POSSIBILITY, ROOM_ADJECTIVE } from './vocabulary';
+import { ROOM_ADJECTIVE } from './vocabulary';
 
 /** One or more bedrooms that a description names. */
 export interface Entry extends Mention {
@@ -37,7 +37,7 @@ const UNCOUNTED_BEDROOM = joinPatterns(
   LIST_ITEM_START,
   ADJECTIVES,
   /(?:chambre|suite parentale|bedroom)\b/,
-  excludeSuffixes(/\(s\)/, / ?\//, ' ou ', ' possible'),
+  excludeSuffixes(/\(s\)/, / ?\//, ' ou '),
 );
 const SINGLE_BEDROOM = matchAny(
   RANKED_BEDROOM,
@@ -69,7 +69,7 @@ function isSubset({ textBefore, value }: Entry, previousEntries: Entry[]): boole
 /** Returns `counts` and the bedrooms that have no count, in the order of `text`. */
 export function findEntries(text: string, counts: Count[]): Entry[] {
   const singleBedrooms = findMentions(text, SINGLE_BEDROOM)
-    .filter(({ label }) => !POSSIBILITY.test(label))
+    .filter(isCertain)
     .map(parseSingleBedroom);
   return sortBy<Entry>([...counts, ...singleBedrooms], ['index'])
     .filter(({ textBefore }) => !ALTERNATIVE_PREFIX.test(textBefore))

@@ -8,7 +8,7 @@ import {
   NUMBER_START,
   repeatPattern,
 } from './patterns';
-import { POSSIBILITY, ROOM_ADJECTIVE } from './vocabulary';
+import { POSSIBILITY, POSSIBILITY_SUFFIX, ROOM_ADJECTIVE } from './vocabulary';
 
 /** A number of rooms, bedrooms or bathrooms. */
 export interface Count extends Mention {
@@ -65,7 +65,6 @@ const COUNT = matchAny(NUMBER_THEN_NOUN, NOUN_THEN_NUMBER);
 /** The start of a range: "2 ou 3 chambres", "du studio au 5 pieces". */
 const RANGE_START =
   /(?:\b\d|deux|trois|quatre|one|two|three|four)(?: (?:a|ou|et|to|or|and|&) |[-/]| \/ )$|\bdu \w{1,6} au $/;
-const POSSIBILITY_SUFFIX = /^ (?:possibles?|potentielles?|a (?:creer|amenager))/;
 
 /** Parses digits or a word of `NUMBER_WORDS`. */
 export function parseCount(text: string): number {
@@ -73,7 +72,8 @@ export function parseCount(text: string): number {
   return wordIndex === -1 ? Number(text.replace(',', '.')) : wordIndex + 1;
 }
 
-function isCertain({ label, textAfter }: Mention): boolean {
+/** False for a room that is only possible, and for the end of a range. */
+export function isCertain({ label, textAfter }: Mention): boolean {
   return (
     !POSSIBILITY.test(label) && !RANGE_START.test(label) && !POSSIBILITY_SUFFIX.test(textAfter)
   );

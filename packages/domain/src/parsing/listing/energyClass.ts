@@ -10,6 +10,7 @@ const ENERGY_LABEL = matchWords(
   'dpe|epc|peb|cecb|ber',
   joinPatterns(RATING_NOUN, / (?:d')?(?:energie|energetique)/),
   /energy (?:efficiency |performance )?(?:rating|class|certificate)|energie(?= ?:)/,
+  /current rating(?= ?:)/,
 );
 /** What may stand before the letter: " : classe ", " rating - ", " (185 kwh/m2/an) ". */
 const FILLER = matchAny(
@@ -33,6 +34,12 @@ const CLASS_BEFORE_LABEL = joinPatterns(
   captureGroup('letter', /[a-g]/),
   / (?:au|en) dpe/,
 );
+/** The badge between a card's photo counter and its price: "1 / 13 nouveau d 310 000 €". */
+const CARD_BADGE = joinPatterns(
+  /^1 ?\/ ?\d{1,2}\s(?:nouveau\s)?/,
+  captureGroup('letter', /[a-g]/),
+  /\s[\d ']{3,11}€/,
+);
 
 /** After "a", anything else is a sentence: "dpe a venir", "le dpe a ete realise". */
 const CLASS_A_SUFFIX = /^(?! [a-z])|^ (?:ges|et|and|classe|council)\b/;
@@ -48,7 +55,8 @@ function isStatedClass({ groups, textAfter }: Mention): boolean {
 export function findEnergyClass(text: string): EnergyClass | undefined {
   const mention =
     findMentions(text, ENERGY_CLASS).find(isStatedClass) ??
-    findMentions(text, CLASS_BEFORE_LABEL)[0];
+    findMentions(text, CLASS_BEFORE_LABEL)[0] ??
+    findMentions(text, CARD_BADGE)[0];
   const letter = mention?.groups.letter;
   return ENERGY_CLASSES.find((energyClass) => energyClass.toLowerCase() === letter);
 }

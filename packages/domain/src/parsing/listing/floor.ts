@@ -19,16 +19,18 @@ const FLOOR_FIELD = joinPatterns(
   excludePrefixes(/[ld]'/, joinPatterns(matchAny(ORDINAL, 'ground'), ' ')),
   /etage(?: de votre bien| du bien)?|floor/,
   FIELD_SEPARATOR,
-  captureGroup('floor', matchAny(/-?\d{1,3}/, GROUND_FLOOR)),
-  /(?:er|eme|e)?(?=$|\n| ?[/|(-]|[,.](?!\d)| (?:sur|of|avec|sans)\b| [a-z]{3,12} ?:)/,
+  captureGroup('floor', matchAny(/-?\d{1,3}/, GROUND_FLOOR, 'ground')),
+  /(?:er|eme|e|st|nd|rd|th)?(?=$|\n| ?[/|(-]|[,.](?!\d)| (?:sur|of|avec|sans)\b| [a-z]{3,12} ?:)/,
 );
-/** "4eme etage", "au 6e et dernier etage", "au 3eme sans ascenseur", "second floor", "rdc". */
+/** "4eme etage", "au 6e et dernier etage", "au 3eme sans ascenseur", "second floor", "au r+2". */
 const FLOOR_PHRASE = joinPatterns(
   NUMBER_START,
-  captureGroup('floor', matchAny(ORDINAL, GROUND_FLOOR, 'ground', /(?<=\bau )\d{1,2}/)),
+  captureGroup('floor', matchAny(ORDINAL, GROUND_FLOOR, 'ground', /(?<=\bau |\br ?\+ ?)\d{1,2}/)),
   matchAny(
     /(?:(?: et| &){1,2} (?:avant[- ])?derniere?)? ?(?:etage\b|etg\b|et\.|\/\d{1,2} etages)/,
     /(?: and top| \(top\))?[ -]floor\b/,
+    /(?<=°)(?<!(?:paris|lyon|marseille) \d{1,2}°) (?:avec |sans )?asc/,
+    /(?<=(?:\bau|situe en|(?:appartement|studio|pieces|\b[tf]\d|m2) en) r ?\+ ?\d{1,2})\b/,
     /(?<=\bau \w{2,9}) (?:(?:avec|sans|par) asc|et dernier|sur \d|d'un immeuble|d'une residence)/,
     `(?<=${GROUND_FLOOR.source})\\b`,
   ),

@@ -22,6 +22,11 @@ function hasAgencyFees({ textBefore, textAfter }: Amount): boolean {
   return /honoraires|frais d'agence|fees/.test(`${textBefore} ${textAfter}`);
 }
 
+/** Returns the first of `amounts` if they all have the same value. */
+function findOnlyAmount([first, ...others]: Amount[]): Amount | undefined {
+  return others.every(({ value }) => value === first?.value) ? first : undefined;
+}
+
 /** Returns the asking price, which includes the agency's fees when the text gives both prices. */
 export function findSalePrice(amounts: Amount[]): Amount | undefined {
   const candidates = amounts.filter(isPossibleSalePrice);
@@ -31,17 +36,14 @@ export function findSalePrice(amounts: Amount[]): Amount | undefined {
       (role === 'price' || role === 'unlabelled') && value >= (netPrice?.value ?? 0),
   );
   const privateSalePrice = netPrice && !hasAgencyFees(netPrice) ? netPrice : undefined;
-  return prices.find(isProminent) ?? prices[0] ?? privateSalePrice;
+  return prices.find(isProminent) ?? findOnlyAmount(prices) ?? privateSalePrice;
 }
 
 /** Returns the only amount of a card that states neither a sale nor a rent: "studio - 520 €". */
 export function findCardPrice(text: string, amounts: Amount[]): Amount | undefined {
-  const [amount, ...others] = amounts.filter(
-    ({ role }) => role === 'unlabelled' || role === 'price',
+  const amount = findOnlyAmount(
+    amounts.filter(({ role }) => role === 'unlabelled' || role === 'price'),
   );
   if (amount === undefined || amount.period !== undefined || !DWELLING.test(text)) return undefined;
-  const isOnlyValue = others.every(({ value }) => value === amount.value);
-  return isOnlyValue && isProminent(amount) && amount.value >= MIN_UNLABELLED_RENT
-    ? amount
-    : undefined;
+  return isProminent(amount) && amount.value >= MIN_UNLABELLED_RENT ? amount : undefined;
 }

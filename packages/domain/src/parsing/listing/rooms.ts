@@ -14,10 +14,11 @@ const SUITE_SUFFIX = /^ (?:[a-z-]{1,12} ){0,2}(?:suite|bath|shower|en-?suite)/;
 /** "a l'etage : 2 pieces", "dependance de 2 pieces". */
 const PARTIAL_LABEL = joinPatterns(matchAny(LEVEL, ANNEX), /(?: ?:| de| avec| comprenant) $/);
 
-/** "t3", "f2bis", "type 4", but neither "t2/t3" nor "t3-4". */
+const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi'];
+/** "t3", "f2bis", "type 4", "type ii", but neither "t2/t3" nor "t3-4". */
 const TYPE_CODE = joinPatterns(
   /\b(?<!\d[/-])(?:[tf]|(?<=appartement )[tf] |type [tf]? ?)/,
-  captureGroup('number', /1[0-2]|[1-9]|deux|trois|quatre|cinq/),
+  captureGroup('number', /1[0-2]|[1-9]|deux|trois|quatre|cinq|(?<= )(?:i{1,3}|iv|vi?)/),
   /(?:bis)?\b(?![/-][tf]?\d\b|[.,]\d\b)/,
 );
 /** "tram t3", "ref. f2", "du t2 au t4". */
@@ -44,12 +45,14 @@ function findTypeCode(text: string): Mention | undefined {
   );
 }
 
+function parseTypeCode({ groups: { number = '' } }: Mention): number {
+  return ROMAN_NUMERALS.includes(number) ? ROMAN_NUMERALS.indexOf(number) + 1 : parseCount(number);
+}
+
 /** Returns the first of "3 pieces" and "t3": a later one may count only some of the rooms. */
 export function findRooms(text: string, counts: Count[]): number | undefined {
   const count = counts.find(isTotalRoomCount);
   const typeCode = findTypeCode(text);
-  if (typeCode && typeCode.index < (count?.index ?? Infinity)) {
-    return parseCount(typeCode.groups.number ?? '');
-  }
+  if (typeCode && typeCode.index < (count?.index ?? Infinity)) return parseTypeCode(typeCode);
   return count?.value ?? (findDwellingType(text) === 'studio' ? 1 : undefined);
 }

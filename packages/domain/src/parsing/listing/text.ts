@@ -30,7 +30,7 @@ const MENU_ENTRIES = new RegExp(
 const MISSING_LINE_BREAK = /([a-zà-ÿ]{2}|[A-Z]{2}|[€²).!]|\/\d{4})(?=[A-ZÉ][a-zà-ÿ]{2})/g;
 /** Two facts of a card that were copied without their separator: "2 beds1 bath". */
 const MISSING_SEPARATOR =
-  /\b((?:bed|bath)(?:room)?s?|receptions?|pieces?|chambres|area|r ?\+ ?\d,|\d{3}€)(?=\d)/g;
+  /\b((?:bed|bath)(?:room)?s?|receptions?|pieces?|chambres|area|r ?\+ ?\d,|\d{3}€|[a-z]{4,20}(?=\d pieces?))(?=\d)/g;
 /** "550€50", but not the price and the area of "245 000€65 m²". */
 const CENTS_AFTER_SIGN = /(\d)€(\d\d)(?![.,\s]?\d| ?m(?!ois))/g;
 /** Bounded, because `normalize` takes quadratic time on a long run of combining marks. */

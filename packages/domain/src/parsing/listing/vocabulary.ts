@@ -49,6 +49,12 @@ export const POSSIBILITY = joinPatterns(
   /[^,|)]{0,60}$/,
 );
 
+/** Follows a room that the dwelling could have: " possibles", " en mezzanine a creer". */
+export const POSSIBILITY_SUFFIX = joinPatterns(
+  /^(?: supplementaires?| (?:en|au|dans les?|sous) [a-z-]{3,15})?/,
+  / (?:possibles?|potentielles?|envisageables?|a (?:creer|amenager))/,
+);
+
 /** "2 bed flat", "top floor flat": it outranks the name of a building, such as "albion house". */
 const ENGLISH_TITLE = joinPatterns(
   /\bbed(?:room|roomed)? (?:[a-z-]{1,14} ){0,2}?|\bfloor /,
