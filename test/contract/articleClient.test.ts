@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { getValue } from './support/actions';
 import { describeContract } from './support/describeContract';
 
-describeContract('ArticleClient', (backend) => {
+await describeContract('ArticleClient', (backend) => {
   test.each(LOCALES)('lists the starter articles in %s without an account', async (locale) => {
     const { articleClient } = backend.connectPhone();
     const expectedArticles = SEED_ARTICLES.filter((article) => article.locale === locale);

@@ -14,7 +14,7 @@ import {
 } from './support/actions';
 import { describeContract } from './support/describeContract';
 
-describeContract('AuthClient', (backend) => {
+await describeContract('AuthClient', (backend) => {
   test('creates an account without a display name at the first sign-in', async () => {
     const { authClient, email, code } = await requestSignInCode(backend);
 

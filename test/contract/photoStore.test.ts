@@ -27,7 +27,7 @@ async function createPhotoRecord(backend: Backend) {
   return { owner, member, searchId, photo, uploadFile };
 }
 
-describeContract('PhotoStore', (backend) => {
+await describeContract('PhotoStore', (backend) => {
   test('sends the storage key to the members after the upload', async () => {
     const { owner, member, searchId, uploadFile } = await createPhotoRecord(backend);
     const { syncTimestamp } = await pullChanges(member, searchId);

@@ -18,7 +18,7 @@ async function editNotesConcurrently(backend: Backend) {
   return { owner, member, searchId, visit };
 }
 
-describeContract('SyncClient merging', (backend) => {
+await describeContract('SyncClient merging', (backend) => {
   test('keeps the latest change of each field, whatever the order of arrival', async () => {
     const { owner, member, searchId } = await createSharedSearch(backend);
     const laterChanges = buildChanges({ rooms: 5 }, { updatedAt: 2_000 });

@@ -19,7 +19,7 @@ import {
 } from './support/actions';
 import { describeContract } from './support/describeContract';
 
-describeContract('SyncClient records', (backend) => {
+await describeContract('SyncClient records', (backend) => {
   test('lists the user’s searches with their syncTimestamp and the server’s time', async () => {
     await createSearch(backend);
     const { owner, searchId } = await createSearch(backend);

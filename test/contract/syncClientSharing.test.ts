@@ -26,7 +26,7 @@ async function redeemAsNewUser(backend: Backend, code: string) {
   return syncClient.redeemInvitation(code);
 }
 
-describeContract('SyncClient invitations', (backend) => {
+await describeContract('SyncClient invitations', (backend) => {
   test('accepts a code typed in lower case with a dash', async () => {
     const { searchId, invitation } = await createInvitation(backend);
     const typedCode = `${invitation.code.slice(0, 4)}-${invitation.code.slice(4)}`.toLowerCase();
@@ -105,7 +105,7 @@ describeContract('SyncClient invitations', (backend) => {
   });
 });
 
-describeContract('SyncClient membership', (backend) => {
+await describeContract('SyncClient membership', (backend) => {
   test.each<[string, (client: SyncClient, searchId: string) => Promise<unknown>]>([
     ['edit the search', (client, id) => client.updateSearch(id, buildChanges({ title: 'Mine' }))],
     ['delete the search', (client, id) => client.deleteSearch(id)],

@@ -8,9 +8,9 @@ import {
   createSignedInPhone,
   syncPhones,
 } from './support/createFamily';
-import { startSyncServer } from './support/startSyncServer';
+import { startSyncServerWithSmtp } from './support/startSyncServer';
 
-const server = await startSyncServer();
+const server = await startSyncServerWithSmtp();
 
 test('acceptance check 5: a photo added offline is queued, then uploaded on reconnection', async () => {
   const { owner, member } = await createFamily(server);

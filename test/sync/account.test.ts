@@ -8,7 +8,7 @@ import {
   syncPhones,
 } from './support/createFamily';
 import { expectConvergence } from './support/expectConvergence';
-import { dropResponse } from './support/FaultyNetwork';
+import { dropResponse, failRequest } from './support/FaultyNetwork';
 import { startSyncServer } from './support/startSyncServer';
 import { SyncPhone } from './support/SyncPhone';
 
@@ -160,6 +160,34 @@ describe('deleting an account', () => {
     expect(owner.search.ratings.getRatings(memberId, visitId)).toEqual({});
     expect(owner.search.photos.all).toMatchObject([{ createdBy: null }]);
     await expectConvergence(owner);
+  });
+
+  test('succeeds when its response is dropped', async () => {
+    const phone = await createSignedInPhone(server);
+    phone.network.interceptNext(/^DELETE/, dropResponse);
+
+    expect(await phone.stores.account.deleteAccount()).toMatchObject({ ok: true });
+    expect(phone.stores.account.profile).toBeNull();
+  });
+
+  test('succeeds at the next attempt when the connection is lost with its response', async () => {
+    const { network, stores } = await createSignedInPhone(server);
+    network.interceptNext(/^DELETE/, (sendRequest) => {
+      network.defaultInterceptor = failRequest;
+      return dropResponse(sendRequest);
+    });
+    expect(await stores.account.deleteAccount()).toMatchObject({ ok: false });
+
+    network.defaultInterceptor = null;
+
+    expect(await stores.account.deleteAccount()).toMatchObject({ ok: true });
+  });
+
+  test('does not take an expired sign-in for a deletion', async () => {
+    const { stores } = await createSignedInPhone(server);
+    server.clock.advanceDays(200);
+
+    expect((await stores.account.deleteAccount()).failure).toEqual({ kind: 'sessionExpired' });
   });
 
   test('removes nothing from the phone until the server confirms', async () => {

@@ -8,64 +8,18 @@ import { startSyncServer } from './support/startSyncServer';
 
 const server = await startSyncServer();
 
-describe('a visit deleted by another member', () => {
-  async function deleteVisitRemotely() {
-    const family = await createFamily(server);
-    family.owner.search.visits.deleteVisit(family.visitId);
-    await syncPhones(family.owner);
-    return family;
-  }
+test('a search deleted on its owner’s other phone is not created again', async () => {
+  const { owner } = await createFamily(server);
+  const otherPhone = await createSignedInPhone(server, owner.stores.account.profile.email);
+  otherPhone.editVisit({ notes: 'Damp cellar' });
 
-  test('is not brought back by an offline edit', async () => {
-    const { owner, member, visitId, brightnessId } = await deleteVisitRemotely();
+  owner.search.deleteSearch();
+  await syncPhones(owner, otherPhone);
 
-    member.editVisit({ notes: 'Damp cellar' });
-    member.search.ratings.setRatings(visitId, { [brightnessId]: 4 });
-    await syncPhones(member, owner);
-
-    expect(member.search.visits.all).toEqual([]);
-    await expectConvergence(owner, member);
-  });
-
-  test.each([
-    ['edit', (member) => member.editVisit({ notes: 'Damp cellar' })],
-    ['draft', (member) => member.draftNotes('Damp cellar')],
-  ])(
-    'leaves the text of an unsent %s in a notice that outlives a launch',
-    async (_source, typeText) => {
-      const { member } = await deleteVisitRemotely();
-
-      typeText(member);
-      await syncPhones(member);
-      await member.launchApp();
-
-      expect(member.stores.sync.notices.all).toMatchObject([
-        {
-          kind: 'visitRemoved',
-          addressLabel: 'Rue Bonnand',
-          unsentTexts: [{ field: 'notes', text: 'Damp cellar' }],
-        },
-      ]);
-    },
-  );
-
-  test('leaves a notice that counts an unsent photo', async () => {
-    const { member } = await deleteVisitRemotely();
-
-    await member.addPhoto();
-    await syncPhones(member);
-
-    expect(member.stores.sync.notices.all).toMatchObject([{ unsentPhotoCount: 1 }]);
-    await expectConvergence(member);
-  });
-
-  test('leaves no notice when nothing was unsent', async () => {
-    const { member } = await deleteVisitRemotely();
-
-    await syncPhones(member);
-
-    expect(member.stores.sync.notices.all).toEqual([]);
-  });
+  const { notebook, sync } = otherPhone.stores;
+  expect(notebook.searches).toEqual([]);
+  expect(sync.notices.all).toMatchObject([{ unsentTexts: [{ text: 'Damp cellar' }] }]);
+  expect(sync.status).toBe('synced');
 });
 
 test('a deleted search leaves a notice with the text of the visits that were not sent', async () => {

@@ -190,3 +190,14 @@ test('an upload URL that expires before its use is requested again', async () =>
 
   expect(owner.search.photos.all).toMatchObject([{ uploadState: 'done', failedUploadCount: 0 }]);
 });
+
+test('a long push pulls every 15 seconds', async () => {
+  const { owner } = await createFamily(server);
+  range(3).forEach(() => owner.search.visits.createVisit(buildVisitFields()));
+  owner.network.runBeforeNextResponse(/^POST/, () => server.clock.advanceMs(15_000));
+
+  const requestLines = await owner.network.recordRequests(() => owner.syncNow());
+
+  const methods = requestLines.map((line) => line.split(' ')[0]);
+  expect(methods).toEqual(['POST', 'GET', 'GET', 'POST', 'POST', 'GET', 'GET']);
+});

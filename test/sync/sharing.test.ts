@@ -140,3 +140,14 @@ test('leaving without a connection keeps the search', async () => {
   expect(result.failure.kind).toBe('unreachable');
   expect(member.search.id).toBe(searchId);
 });
+
+test('leaving keeps the search while a photo awaits another upload attempt', async () => {
+  const { member, searchId } = await createFamily(server);
+  await member.addPhoto();
+  member.network.interceptNext(/^PUT/, failRequest);
+
+  const result = await member.stores.sharing.leaveSearch(searchId);
+
+  expect(result.failure.kind).toBe('unreachable');
+  expect(member.search.photos.all).toHaveLength(1);
+});

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { createEmail, createFamily, syncPhones } from './support/createFamily';
+import { addSearch, createEmail, createFamily, syncPhones } from './support/createFamily';
 import { failRequest } from './support/FaultyNetwork';
 import { startSyncServer } from './support/startSyncServer';
 import type { SyncPhone } from './support/SyncPhone';
@@ -54,6 +54,31 @@ test('stops to report what is unsent', async () => {
 
   expect(await account.signOut()).toBe('hasUnsentData');
   expect(account.unsentCounts).toEqual({ changeCount: 1, draftCount: 1, photoCount: 1 });
+});
+
+test('stops for the unsent text that a notice keeps', async () => {
+  const { owner, member } = await createFamily(server);
+  member.editVisit({ notes: 'Damp cellar' });
+  owner.search.deleteSearch();
+  await syncPhones(owner);
+
+  expect(await member.stores.account.signOut()).toBe('hasUnsentData');
+});
+
+test.each([
+  ['signOut', /^GET/],
+  ['deleteAccount', /^DELETE \/v1\/me$/],
+])('a slow %s leaves the local search created after a forced sign-out', async (method, pattern) => {
+  const { owner } = await createFamily(server);
+  const { account, notebook } = owner.stores;
+  owner.network.runBeforeNextResponse(pattern, async () => {
+    await account.forceSignOut();
+    addSearch(owner);
+  });
+
+  await account[method]();
+
+  expect(notebook.searches).toHaveLength(1);
 });
 
 test('works without a connection once the loss is confirmed', async () => {

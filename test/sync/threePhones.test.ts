@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { expectConvergence } from './support/expectConvergence';
-import type { EditKind } from './support/randomEdits';
+import { type EditKind, MAX_CHOICE } from './support/randomEdits';
 import { listRecordIds, Simulation, type Step } from './support/Simulation';
 import { startSyncServer } from './support/startSyncServer';
 
@@ -22,8 +22,8 @@ const WEIGHTS_BY_EDIT_KIND: Record<EditKind, number> = {
   setWeight: 1,
   addCriterion: 1,
   moveCriterion: 1,
-  addPhoto: 1,
-  deleteVisit: 1,
+  addPhoto: 2,
+  deleteVisit: 2,
   deleteCriterion: 1,
   deletePhoto: 1,
 };
@@ -35,7 +35,10 @@ function generateStep(type: Step['type'], fields: Record<string, fc.Arbitrary<un
 const editKinds = Object.entries(WEIGHTS_BY_EDIT_KIND).flatMap(([kind, weight]) =>
   Array(weight).fill(kind),
 );
-const editStep = generateStep('edit', { kind: fc.constantFrom(...editKinds), choice: fc.nat(209) });
+const editStep = generateStep('edit', {
+  kind: fc.constantFrom(...editKinds),
+  choice: fc.nat(MAX_CHOICE),
+});
 const requestEvent = fc.oneof(
   fc.constant('none'),
   editStep,
@@ -48,11 +51,11 @@ const step = fc.oneof(
   generateStep('setOnline', { isOnline: fc.boolean() }),
   generateStep('setClock', { skewMs: fc.constantFrom(0, -MS_PER_DAY, MS_PER_DAY) }),
 );
-const schedule = fc.array(step, { maxLength: 60, size: 'max' });
+const schedule = fc.array(step, { minLength: 40, maxLength: 60 });
 
 const server = await startSyncServer();
 
-/** A word typed in a visit that was then deleted must have reached the server or be in a notice. */
+/** A word typed in a visit that was then deleted must have reached the server or be in a draft. */
 function listLostWords({ history }: Simulation) {
   const lostWords = history.typedWords.filter(({ word, visitId, phone }) => {
     const deletingPhones = history.listDeletingPhones(visitId);
@@ -60,10 +63,22 @@ function listLostWords({ history }: Simulation) {
     const locations =
       deletingPhones.length === 0
         ? phone.search.visits.requireVisit(visitId)
-        : [phone.network.responseBodies, phone.stores.sync.notices.all];
+        : [phone.network.responseBodies, phone.search.drafts.all];
     return !JSON.stringify(locations).includes(word);
   });
   return lostWords.map(({ word }) => word);
+}
+
+/** A photo of a visit that another member deleted must have been sent or be in a draft. */
+function listLostPhotoIds({ history }: Simulation) {
+  const lostPhotos = history.addedPhotos.filter(({ photoId, visitId, phone }) => {
+    const deletingPhones = history.listDeletingPhones(visitId);
+    if (deletingPhones.length === 0 || deletingPhones.includes(phone)) return false;
+    if (history.deletions.some(({ recordId }) => recordId === photoId)) return false;
+    const uploadLines = phone.network.requestLines.filter((line) => line.startsWith('PUT'));
+    return !JSON.stringify([uploadLines, phone.search.drafts.all]).includes(photoId);
+  });
+  return lostPhotos.map(({ photoId }) => photoId);
 }
 
 async function runSchedule(steps: Step[]) {
@@ -79,10 +94,11 @@ async function runSchedule(steps: Step[]) {
   );
   expect(listRecordIds(phones[0]).sort()).toEqual(expectedIds.sort());
   expect(listLostWords(simulation)).toEqual([]);
+  expect(listLostPhotoIds(simulation)).toEqual([]);
 }
 
 test(
-  'three phones end with the server’s rows and every typed word, whatever the schedule',
+  'three phones end with the server’s rows and every word and photo, whatever the schedule',
   { timeout: 60_000 + SCHEDULE_COUNT * 20_000 },
   () =>
     fc.assert(fc.asyncProperty(schedule, runSchedule), {

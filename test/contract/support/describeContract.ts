@@ -10,12 +10,12 @@ import { FakeClock } from '../../../apps/mobile/test/fakes/FakeClock';
 import { FakeDeviceStatus } from '../../../apps/mobile/test/fakes/FakeDeviceStatus';
 import { FetchFileTransfer } from '../../../apps/mobile/test/fakes/FetchFileTransfer';
 import { InMemoryPhotoFiles } from '../../../apps/mobile/test/fakes/InMemoryPhotoFiles';
-import { startSuiteServer } from '../../../apps/server/test/support/startSuiteServer';
+import { startSyncServer } from '../../sync/support/startSyncServer';
 
 export type Phone = RemoteServices & ReturnType<typeof createDevice>;
 
 export interface Backend {
-  clock: FakeClock;
+  clock: Pick<FakeClock, 'getTime' | 'advanceMs' | 'advanceDays'>;
   connectPhone(): Phone;
   getSignInCode(email: string): string;
 }
@@ -42,8 +42,7 @@ function createInMemoryBackend(): Backend {
 }
 
 async function startHttpBackend(): Promise<Backend> {
-  const clock = new FakeClock();
-  const { url: apiUrl, getLastSignInCode } = await startSuiteServer({ clock });
+  const { url: apiUrl, clock, getLastSignInCode } = await startSyncServer();
   return {
     clock,
     getSignInCode: getLastSignInCode,
@@ -56,11 +55,12 @@ async function startHttpBackend(): Promise<Backend> {
   };
 }
 
-// A test file's tests share each backend, so every test creates its own accounts and searches.
-const httpBackend = await startHttpBackend();
-
-/** Runs the same tests against the in-memory fake and against the HTTP adapter on a real server. */
-export function describeContract(title: string, defineTests: (backend: Backend) => void) {
+/**
+ * Runs the same tests against the in-memory fake and against the HTTP adapter on a real server. They
+ * share each backend, so every test creates its own accounts and searches.
+ */
+export async function describeContract(title: string, defineTests: (backend: Backend) => void) {
+  const httpBackend = await startHttpBackend();
   describe(`${title}, in memory`, () => defineTests(createInMemoryBackend()));
   describe(`${title}, over HTTP`, () => defineTests(httpBackend));
 }

@@ -13,9 +13,9 @@ export const dropResponse: Interceptor = async (sendRequest) => {
 export class FaultyNetwork {
   /** Handles each request that no `interceptNext` pattern matches. */
   defaultInterceptor: Interceptor | null = null;
-  /** What the server answered, whether or not the phone received it. */
-  readonly responseBodies: string[] = [];
-  private readonly requestLines: string[] = [];
+  /** Once set, collects what the server answers, whether or not the phone receives it. */
+  responseBodies: string[] | null = null;
+  readonly requestLines: string[] = [];
   private readonly interceptorsByPattern = new Map<RegExp, Interceptor>();
 
   readonly fetch = (url: string, init: RequestInit) => {
@@ -27,7 +27,7 @@ export class FaultyNetwork {
 
     const sendRequest = async () => {
       const response = await fetch(url, init);
-      this.responseBodies.push(await response.clone().text());
+      this.responseBodies?.push(await response.clone().text());
       return response;
     };
     return interceptor ? interceptor(sendRequest) : sendRequest();

@@ -35,6 +35,7 @@ export class Simulation {
     await inviteMember(family.owner, parent);
     const simulation = new Simulation(server, [family.owner, family.member, parent]);
     simulation.history.createdIds.push(family.brightnessId, family.shopsId, family.visitId);
+    for (const { network } of simulation.phones) network.responseBodies = [];
     simulation.expectNoRecordToReturn();
     return simulation;
   }
@@ -59,7 +60,7 @@ export class Simulation {
     for (const phone of this.phones) {
       const { search, stores } = phone;
       stores.sync.runner.setOnline(true);
-      search.drafts.all.forEach((draft) => phone.submitDraft(draft));
+      await applyEdit('submitDrafts', { phone, history: this.history, choice: 0 });
       search.photos.all.forEach((photo) => stores.sync.photos.retryUpload(photo));
     }
     await syncPhones(...this.phones, ...this.phones);

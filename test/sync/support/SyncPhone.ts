@@ -70,7 +70,7 @@ export class SyncPhone {
     onTestFinished(this.stores.sync.startScheduling());
   }
 
-  /** Signs in with the code that the server sends by SMTP. The first sync has not ended yet. */
+  /** Signs in with the code of the server's email. The first sync has not ended yet. */
   async signIn(email: string) {
     const { account } = this.stores;
     expect(await account.requestCode(email)).toMatchObject({ ok: true });
@@ -81,7 +81,7 @@ export class SyncPhone {
   /** Syncs, then waits for the photo transfers. */
   async syncNow() {
     const outcome = await this.stores.sync.syncNow();
-    if (outcome === 'synced') await this.stores.sync.photos.transferPhotos();
+    await this.stores.sync.photos.transferPhotos();
     return outcome;
   }
 

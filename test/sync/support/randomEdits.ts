@@ -3,10 +3,13 @@ import { VISIT_TEXT_FIELDS } from '@property-visit-notes/domain';
 import { buildVisitFields } from '../../../apps/mobile/test/support/factories';
 import type { SyncPhone } from './SyncPhone';
 
+/** 2 × 3 × 5 × 7 − 1, so that the remainders by those numbers are independent. */
+export const MAX_CHOICE = 209;
+
 /** What the users did, which the final state is checked against. */
 export class EditHistory {
   readonly createdIds: string[] = [];
-  readonly visitIdsByPhotoId = new Map<string, string>();
+  readonly addedPhotos: { photoId: string; visitId: string; phone: SyncPhone }[] = [];
   readonly deletions: { recordId: string; phone: SyncPhone }[] = [];
   readonly typedWords: { word: string; visitId: string; phone: SyncPhone }[] = [];
 
@@ -23,7 +26,7 @@ export class EditHistory {
 
   /** Returns the phones that deleted the record, or the visit that it belongs to. */
   listDeletingPhones(id: string) {
-    const ids = [id, this.visitIdsByPhotoId.get(id)];
+    const ids = [id, this.addedPhotos.find(({ photoId }) => photoId === id)?.visitId];
     return this.deletions
       .filter(({ recordId }) => ids.includes(recordId))
       .map(({ phone }) => phone);
@@ -47,10 +50,10 @@ interface EditContext {
 function createEdits({ phone, history, choice }: EditContext) {
   const { search } = phone;
   const { criteria, drafts, photos, priorities, ratings, visits } = search;
-  const visit = history.pickRecord(visits.all, choice);
+  // The oldest visit and `notes` are chosen most often, so that edits collide.
+  const visit = history.pickRecord(visits.all, choice < MAX_CHOICE * 0.7 ? 0 : choice);
   const criterion = history.pickRecord(criteria.all, choice);
   const photo = history.pickRecord(photos.all, choice);
-  // `notes` is chosen most often, so that edits collide.
   const field = VISIT_TEXT_FIELDS[choice % 5] ?? 'notes';
 
   function deleteIfAllowed(record, deleteRecord: () => void) {
@@ -77,7 +80,11 @@ function createEdits({ phone, history, choice }: EditContext) {
       const notes = `${draft.values.notes} ${history.recordWord(phone, visit.id)}`;
       drafts.saveDraft({ ...draft, values: { ...draft.values, notes } });
     },
-    submitDrafts: () => drafts.all.forEach((draft) => phone.submitDraft(draft)),
+    // A recovered draft stays a draft, in which the final checks look for the unsent work.
+    submitDrafts: () =>
+      drafts.all
+        .filter(({ recoveredFrom }) => !recoveredFrom)
+        .forEach((draft) => phone.submitDraft(draft)),
     addConflictToText: () =>
       visit?.textConflicts[0] &&
       phone.stores.sync.conflicts.addConflictToText(visit, visit.textConflicts[0].id),
@@ -97,7 +104,7 @@ function createEdits({ phone, history, choice }: EditContext) {
       await phone.addPhoto(visit.id);
       const photoId = photos.all.find(({ id }) => !history.createdIds.includes(id)).id;
       history.createdIds.push(photoId);
-      history.visitIdsByPhotoId.set(photoId, visit.id);
+      history.addedPhotos.push({ photoId, visitId: visit.id, phone });
     },
     deleteVisit: () => deleteIfAllowed(visit, () => visits.deleteVisit(visit.id)),
     deleteCriterion: () => deleteIfAllowed(criterion, () => criteria.deleteCriterion(criterion.id)),

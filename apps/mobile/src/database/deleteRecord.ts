@@ -59,9 +59,11 @@ export function deleteRecord(
       break;
     case 'visit':
       deleteRows(visits, eq(visits.id, recordId));
-      for (const table of [ratings, photos, drafts, pendingChanges]) {
+      for (const table of [ratings, photos, pendingChanges]) {
         deleteRows(table, eq(table.visitId, recordId));
       }
+      // The draft recovered from this visit has its id, and must outlive a repeated tombstone.
+      deleteRows(drafts, eq(drafts.visitId, recordId), eq(drafts.isNewVisit, false));
       break;
     case 'photo':
       deleteRows(photos, eq(photos.id, recordId));

@@ -1,3 +1,4 @@
+import type { PhotoTarget } from './localRecords';
 import type { Database } from './openDatabase';
 import { deviceState, type DeviceState } from './schema';
 
@@ -7,6 +8,10 @@ export function loadDeviceState(database: Database, createId: () => string): Dev
     database.select().from(deviceState).get() ??
     database.insert(deviceState).values({ localUserId: createId() }).returning().get()
   );
+}
+
+export function getPendingPhotoTarget(database: Database): PhotoTarget | null {
+  return database.select().from(deviceState).get()?.pendingPhotoTarget ?? null;
 }
 
 export function updateDeviceState(database: Database, update: Partial<DeviceState>): void {

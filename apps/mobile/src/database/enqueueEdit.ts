@@ -2,7 +2,7 @@ import { and, inArray } from 'drizzle-orm';
 
 import type { PendingRecordType } from './localRecords';
 import type { Database } from './openDatabase';
-import { matchRequest } from './pendingChangeQueries';
+import { matchRequest, type PendingRequest } from './pendingChangeQueries';
 import { pendingChanges } from './schema';
 
 interface EditedRecord {
@@ -60,4 +60,10 @@ export function enqueueEdit(database: Database, searchId: string, edit: LocalEdi
       .onConflictDoNothing()
       .run();
   }
+}
+
+export function enqueueSearchCreation(database: Database, searchId: string): PendingRequest {
+  const edit = { operation: 'create', recordType: 'search', recordId: searchId } as const;
+  enqueueEdit(database, searchId, edit);
+  return { ...edit, searchId, visitId: null };
 }

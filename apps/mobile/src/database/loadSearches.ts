@@ -1,18 +1,7 @@
-import { eq } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-
 import type { Database } from './openDatabase';
+import { selectSearchRows } from './recordQueries';
 import * as tables from './schema';
 import type { SearchChanges } from './SearchChanges';
-
-/** Returns every row of `table` that belongs to the search. */
-export function selectSearchRows<Table extends SQLiteTable & { searchId: SQLiteColumn }>(
-  database: Database,
-  table: Table,
-  searchId: string,
-): Table['$inferSelect'][] {
-  return database.select().from(table).where(eq(table.searchId, searchId)).all();
-}
 
 /** Returns the whole content of each search on this phone. */
 export function loadSearches(database: Database): SearchChanges[] {

@@ -4,6 +4,7 @@ import type {
   PhotoFields,
   PhotoUploadState,
   RatingsByCriterionId,
+  Visit,
   VisitFormValues,
   VisitSortOrder,
   VisitTextField,
@@ -18,8 +19,8 @@ export interface LocalPhoto extends Photo {
   failedUploadCount: number;
 }
 
-export function isPhotoUnsent({ localUri, uploadState }: LocalPhoto): boolean {
-  return localUri !== null && uploadState !== 'done';
+export function isPhotoUnsent(photo: LocalPhoto): photo is LocalPhoto & { localUri: string } {
+  return photo.localUri !== null && photo.uploadState !== 'done';
 }
 
 /** A photo whose file is stored but which belongs to no saved visit yet. */
@@ -33,6 +34,11 @@ export interface VisitDraft {
   /** The id of the visit being edited, or the id that the new visit will get. */
   visitId: string;
   isNewVisit: boolean;
+  /**
+   * Set when the draft keeps the unsent work of a visit that was deleted on another phone. `visitId`
+   * is then the deleted visit's, and the new visit gets another one.
+   */
+  recoveredFrom: Pick<Visit, 'checklist'> | null;
   values: VisitFormValues;
   /** The values when the editor was first opened; an edit submits only the fields that differ. */
   baseValues: VisitFormValues;
@@ -60,7 +66,7 @@ export interface PhotoTarget {
   isDraft: boolean;
 }
 
-/** Text typed on this phone that had not reached the server when its visit was removed. */
+/** Text typed on this phone that had not reached the server when its search was removed. */
 export interface UnsentText {
   addressLabel: string;
   field: VisitTextField;

@@ -61,12 +61,3 @@ export function listPhotosWithoutFile(database: Database): PhotoReference[] {
     .orderBy(indexInVisit, desc(visits.visitedAt))
     .all();
 }
-
-/** Call it at launch: a photo that is still `uploading` was interrupted when the app was killed. */
-export function requeueInterruptedUploads(database: Database): void {
-  database
-    .update(photos)
-    .set({ uploadState: 'queued' })
-    .where(eq(photos.uploadState, 'uploading'))
-    .run();
-}

@@ -26,18 +26,25 @@ export function findRecord<Table extends SQLiteTable & Record<'searchId' | 'id',
     .get();
 }
 
-/** Without `visitId`, returns the rows of every visit of the search. */
+/** Returns every row of `table` that belongs to the search. */
+export function selectSearchRows<Table extends SQLiteTable & { searchId: SQLiteColumn }>(
+  database: Database,
+  table: Table,
+  searchId: string,
+): Table['$inferSelect'][] {
+  return database.select().from(table).where(eq(table.searchId, searchId)).all();
+}
+
 export function selectVisitRows<
   Table extends SQLiteTable & Record<'searchId' | 'visitId', SQLiteColumn>,
 >(
   database: Database,
   table: Table,
-  { searchId, visitId }: { searchId: string; visitId?: string },
+  { searchId, visitId }: { searchId: string; visitId: string },
 ): Table['$inferSelect'][] {
-  const visitFilter = visitId === undefined ? undefined : eq(table.visitId, visitId);
   return database
     .select()
     .from(table)
-    .where(and(eq(table.searchId, searchId), visitFilter))
+    .where(and(eq(table.searchId, searchId), eq(table.visitId, visitId)))
     .all();
 }

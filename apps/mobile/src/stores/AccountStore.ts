@@ -31,6 +31,8 @@ const OTHER_ACCOUNT: SignInResult = { ok: false, failure: { kind: 'otherAccount'
 /** Sign-in, the profile, sign-out and account deletion. */
 export class AccountStore {
   private sessionClosure = Promise.resolve();
+  /** The account whose deletion was sent with a valid session, whatever the response. */
+  private deletionUserId: string | null = null;
 
   constructor(
     private readonly services: Pick<StoreServices, 'authClient' | 'tokenStorage'>,
@@ -55,7 +57,8 @@ export class AccountStore {
   get unsentCounts(): UnsentCounts {
     const { notebook, sync } = this.stores;
     return {
-      changeCount: sync.pendingChangeCount,
+      changeCount:
+        sync.pendingChangeCount + sumBy(sync.notices.all, ({ unsentTexts }) => unsentTexts.length),
       draftCount: sumBy(notebook.searches, ({ drafts }) => drafts.byVisitId.size),
       photoCount: sync.pendingPhotoCount,
     };
@@ -115,7 +118,10 @@ export class AccountStore {
 
   /** Sends what it can, then signs out, unless that would lose something (see `unsentCounts`). */
   async signOut(): Promise<'signedOut' | 'hasUnsentData'> {
+    const { userId } = this.stores.device;
     await this.stores.sync.sendUnsentData();
+    // After a forced sign-out meanwhile, the searches on this phone are not this account's.
+    if (this.profile?.id !== userId) return 'signedOut';
     if (Object.values(this.unsentCounts).some((count) => count > 0)) return 'hasUnsentData';
     await this.forceSignOut();
     return 'signedOut';
@@ -128,18 +134,35 @@ export class AccountStore {
     await this.sessionClosure;
   }
 
-  /** Removes nothing from this phone unless the server confirms the deletion. */
+  /** Removes nothing from this phone unless the account is known to be deleted. */
   async deleteAccount(): Promise<ApiResult> {
-    const result = await this.services.authClient.deleteAccount();
-    if (!result.ok) return result;
-    this.accountData.removeAccount();
+    const { userId } = this.stores.device;
+    const result = await this.sendDeletion();
+    if (!result.ok && !(await this.isDeletionConfirmed(userId))) return result;
+
+    if (this.profile?.id === userId) this.accountData.removeAccount();
     await this.clearStaleTokens();
-    return result;
+    return SUCCESS;
   }
 
   /** The iOS keychain outlives an uninstall. When it refuses, the next launch tries again. */
   async clearStaleTokens(): Promise<void> {
     if (!this.profile) await this.services.tokenStorage.clearTokens().catch(noop);
+  }
+
+  private async sendDeletion(): Promise<ApiResult> {
+    const { authClient } = this.services;
+    const sessionResult = await authClient.refreshSession();
+    if (!sessionResult.ok) return sessionResult;
+    this.deletionUserId = sessionResult.value.user.id;
+    return authClient.deleteAccount();
+  }
+
+  /** When the response was lost, the end of a session that was valid before proves the deletion. */
+  private async isDeletionConfirmed(userId: string): Promise<boolean> {
+    if (this.deletionUserId !== userId) return false;
+    const sessionResult = await this.services.authClient.refreshSession();
+    return !sessionResult.ok && sessionResult.failure.kind === 'sessionExpired';
   }
 
   // A session that the server is not told about expires by itself.

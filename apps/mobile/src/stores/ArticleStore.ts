@@ -8,6 +8,7 @@ import type { Database } from '../database/openDatabase';
 import type { CachedArticleList } from '../database/schema';
 import type { ApiResult } from '../services/ApiResult';
 import type { StoreServices } from '../services/StoreServices';
+import { SUCCESS } from './apiResults';
 import type { DeviceStore } from './DeviceStore';
 import { createShallowMap } from './observables';
 
@@ -49,6 +50,6 @@ export class ArticleStore {
       saveArticleList(this.database, list);
       runInAction(() => this.cachedListsByLocale.set(locale, list));
     }
-    return { ok: true, value: undefined };
+    return SUCCESS;
   }
 }

@@ -21,6 +21,11 @@ interface SavedRecords {
   photos: VisitPhotoStore;
 }
 
+interface Submission {
+  draft: VisitDraft;
+  fields: VisitFields;
+}
+
 function buildDraftDeletionWrite(visitId: string): LocalWrite {
   return { changes: { deletions: [{ recordType: 'draft', recordId: visitId }] } };
 }
@@ -89,20 +94,46 @@ export class DraftStore {
     this.context.commitWrites([buildDraftDeletionWrite(visitId)]);
   }
 
-  /** Turns `draft` into its visit, ratings and photos at once. `fields` are its parsed values. */
-  submitDraft(draft: VisitDraft, fields: VisitFields): void {
+  /**
+   * Turns `draft` into its visit, ratings and photos at once, and returns the visit's id. `fields`
+   * are the draft's parsed values.
+   */
+  submitDraft(draft: VisitDraft, fields: VisitFields): string {
+    const submission = draft.recoveredFrom ? this.assignNewIds(draft, fields) : { draft, fields };
+    this.context.commitWrites([
+      ...this.buildSubmissionWrites(submission),
+      buildDraftDeletionWrite(draft.visitId),
+    ]);
+    return submission.draft.visitId;
+  }
+
+  /** Keeps the draft that was recovered from the visit. */
+  removeVisit(visitId: string): void {
+    if (!this.byVisitId.get(visitId)?.isNewVisit) this.byVisitId.delete(visitId);
+  }
+
+  private buildSubmissionWrites({ draft, fields }: Submission): LocalWrite[] {
     const { criteria, visits, ratings, photos } = this.savedRecords;
     const { visitId, values, baseValues } = draft;
     const editedFields = pickBy(fields, (_value, field) => values[field] !== baseValues[field]);
-
-    this.context.commitWrites([
+    return [
       ...(draft.isNewVisit
-        ? visits.buildCreationWrites(visitId, fields)
+        ? visits.buildCreationWrites(visitId, fields, draft.recoveredFrom?.checklist)
         : visits.buildUpdateWrites(visitId, editedFields, baseValues)),
       ...ratings.buildUpdateWrites(visitId, pick(draft.changedStars, [...criteria.byId.keys()])),
       ...draft.removedPhotoIds.map((photoId) => photos.buildDeletionWrite(visitId, photoId)),
       ...draft.addedPhotos.map((photo) => photos.buildCreationWrite(visitId, photo)),
-      buildDraftDeletionWrite(visitId),
-    ]);
+    ];
+  }
+
+  /** The server has tombstones for a deleted visit and its photos, and refuses their ids. */
+  private assignNewIds(draft: VisitDraft, fields: VisitFields): Submission {
+    const { createId } = this.context.services;
+    const addedPhotos = draft.addedPhotos.map((photo) => ({ ...photo, id: createId() }));
+    const coverIndex = draft.addedPhotos.findIndex(({ id }) => id === fields.coverPhotoId);
+    return {
+      draft: { ...draft, visitId: createId(), addedPhotos },
+      fields: { ...fields, coverPhotoId: addedPhotos[coverIndex]?.id ?? null },
+    };
   }
 }

@@ -118,9 +118,8 @@ export class NotebookStore {
     }
   }
 
-  /** Deletes the files left by a crash or a failed deletion. Call it before any import or download. */
-  async deleteOrphanedFiles(): Promise<void> {
-    const storedPaths = await this.services.photoFiles.listPaths();
+  /** Deletes those of `storedPaths` that a crash or a failed deletion left without a record. */
+  deleteOrphanedFiles(storedPaths: string[]): void {
     this.deleteFiles(difference(storedPaths, this.searches.flatMap(listPhotoPaths)));
   }
 

@@ -1,6 +1,6 @@
 import { MAX_PHOTOS_PER_VISIT } from '@property-visit-notes/domain';
 
-import type { ImportedPhoto, PhotoTarget } from '../database/localRecords';
+import type { ImportedPhoto, PhotoTarget, VisitDraft } from '../database/localRecords';
 import type { PhotoImportFailure } from '../services/PhotoFiles';
 import type { StoreServices } from '../services/StoreServices';
 import type { DeviceStore } from './DeviceStore';
@@ -44,22 +44,24 @@ export class PhotoImporter {
 
     const { photoPicker } = this.services;
     this.device.updateState({ pendingPhotoTarget: target });
-    const pickResult = await (source === 'camera'
-      ? photoPicker.takePhoto()
-      : photoPicker.pickFromGallery(remainingCount));
-    this.device.updateState({ pendingPhotoTarget: null });
-
-    return pickResult.status === 'picked'
-      ? this.importPhotos(target, pickResult.uris, onProgress)
-      : pickResult;
+    try {
+      const pickResult = await (source === 'camera'
+        ? photoPicker.takePhoto()
+        : photoPicker.pickFromGallery(remainingCount));
+      return pickResult.status === 'picked'
+        ? await this.importPhotos(target, pickResult.uris, onProgress)
+        : pickResult;
+    } finally {
+      this.clearPendingTarget(target);
+    }
   }
 
   /** Adds the photos that were picked while Android had destroyed the app. */
   async recoverPendingPhotos(): Promise<void> {
     const target = this.device.state.pendingPhotoTarget;
     if (!target) return;
-    this.device.updateState({ pendingPhotoTarget: null });
     await this.importPhotos(target, await this.services.photoPicker.getPendingUris());
+    this.clearPendingTarget(target);
   }
 
   // One photo at a time: each is decoded at full size, and is safe as soon as it is imported.
@@ -98,24 +100,36 @@ export class PhotoImporter {
     return null;
   }
 
-  private attachPhoto({ searchId, visitId, isDraft }: PhotoTarget, photo: ImportedPhoto): void {
-    const search = this.notebook.getSearch(searchId);
-    const draft = isDraft ? search?.drafts.byVisitId.get(visitId) : undefined;
+  private attachPhoto(target: PhotoTarget, photo: ImportedPhoto): void {
+    const search = this.notebook.getSearch(target.searchId);
+    const draft = this.findDraft(target);
     if (draft) {
       search?.drafts.saveDraft({ ...draft, addedPhotos: [...draft.addedPhotos, photo] });
     } else {
       // Also reached when the draft was submitted while this photo was being compressed.
-      search?.photos.addPhoto(visitId, photo);
+      search?.photos.addPhoto(target.visitId, photo);
     }
   }
 
   /** Returns 0 when the target no longer exists. */
-  private getRemainingCount({ searchId, visitId, isDraft }: PhotoTarget): number {
-    const search = this.notebook.getSearch(searchId);
+  private getRemainingCount(target: PhotoTarget): number {
+    const search = this.notebook.getSearch(target.searchId);
     if (!search) return 0;
-    const draft = isDraft ? search.drafts.byVisitId.get(visitId) : undefined;
+    const draft = this.findDraft(target);
     if (draft) return MAX_PHOTOS_PER_VISIT - search.drafts.listDraftPhotos(draft).length;
-    if (!search.visits.byId.has(visitId)) return 0;
-    return MAX_PHOTOS_PER_VISIT - search.photos.listPhotos(visitId).length;
+    if (!search.visits.byId.has(target.visitId)) return 0;
+    return MAX_PHOTOS_PER_VISIT - search.photos.listPhotos(target.visitId).length;
+  }
+
+  /** The photos of a visit that was deleted meanwhile go to the draft recovered from it. */
+  private findDraft({ searchId, visitId, isDraft }: PhotoTarget): VisitDraft | undefined {
+    const draft = this.notebook.getSearch(searchId)?.drafts.byVisitId.get(visitId);
+    return isDraft || draft?.recoveredFrom ? draft : undefined;
+  }
+
+  /** Leaves the target of a picker that another screen opened during the import. */
+  private clearPendingTarget(target: PhotoTarget): void {
+    if (this.device.state.pendingPhotoTarget !== target) return;
+    this.device.updateState({ pendingPhotoTarget: null });
   }
 }

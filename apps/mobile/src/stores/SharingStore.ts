@@ -2,6 +2,7 @@ import { type Invitation, invitationCodeSchema } from '@property-visit-notes/dom
 
 import type { Database } from '../database/openDatabase';
 import { hasSearchEntry } from '../database/pendingChangeQueries';
+import { listUploadablePhotos } from '../database/photoQueries';
 import type { ApiResult } from '../services/ApiResult';
 import type { SyncClient } from '../services/SyncClient';
 import { getRefusalCode } from '../sync/awaitResponse';
@@ -56,7 +57,10 @@ export class SharingStore {
   async leaveSearch(searchId: string): Promise<ApiResult> {
     const { device, notebook, sync } = this.stores;
     const outcome = await sync.sendUnsentData();
-    if (outcome !== 'synced') return toFailedResult(outcome);
+    const hasQueuedUpload = listUploadablePhotos(this.database).some(
+      (photo) => photo.searchId === searchId,
+    );
+    if (outcome !== 'synced' || hasQueuedUpload) return toFailedResult(outcome);
 
     // A concurrent sync would report the search as removed, or store it again.
     return sync.runner.runBetweenSyncs(async () => {
@@ -76,8 +80,10 @@ export class SharingStore {
     searchId: string,
     call: () => Promise<ApiResult<Value>>,
   ): Promise<ApiResult<Value>> {
-    if (!hasSearchEntry(this.database, { searchId, operation: 'create' })) return call();
+    const isCreated = (): boolean =>
+      !hasSearchEntry(this.database, { searchId, operation: 'create' });
+    if (isCreated()) return call();
     const outcome = await this.stores.sync.syncNow();
-    return outcome === 'synced' ? call() : toFailedResult(outcome);
+    return outcome === 'synced' || isCreated() ? call() : toFailedResult(outcome);
   }
 }

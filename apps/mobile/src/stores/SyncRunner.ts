@@ -34,7 +34,7 @@ export class SyncRunner {
     private readonly database: Database,
     private readonly services: StoreServices,
     private readonly stores: SyncedStores,
-    private readonly onSynced: () => void,
+    private readonly onServerReached: () => void,
   ) {
     makeObservable<this, 'applyCommit'>(this, {
       isOnline: observable,
@@ -76,9 +76,11 @@ export class SyncRunner {
       database: this.database,
       services: this.services,
       userId: this.stores.device.userId,
+      locale: this.stores.device.locale,
       signal: this.abortController.signal,
       onCommit: (changes) => this.applyCommit(changes),
       onRequestSettled: (request) => this.stores.notebook.queue.refreshRequest(request),
+      onSearchQueued: () => this.stores.notebook.queue.reloadQueue(),
     };
   }
 
@@ -101,18 +103,21 @@ export class SyncRunner {
       this.isSyncing = false;
       this.failure = outcome === 'synced' || outcome === 'signedOut' ? null : outcome;
     });
-    if (outcome === 'synced') this.onSynced();
     return outcome;
   }
 
   private async exchangeChanges(context: SyncContext): Promise<Exclude<SyncOutcome, 'offline'>> {
     try {
-      await pushPendingChanges(context);
+      const isPushComplete = await pushPendingChanges(context);
       await this.pushLocale(context);
-      const { serverClockOffsetMs } = await pullRemoteChanges(context);
-      const lastSyncedAt = this.services.clock.getTime();
-      this.stores.device.updateState({ serverClockOffsetMs, lastSyncedAt });
-      return 'synced';
+      const { isComplete: isPullComplete, serverClockOffsetMs } = await pullRemoteChanges(context);
+
+      const { device } = this.stores;
+      const isComplete = isPushComplete && isPullComplete;
+      const lastSyncedAt = isComplete ? this.services.clock.getTime() : device.state.lastSyncedAt;
+      device.updateState({ serverClockOffsetMs, lastSyncedAt });
+      this.onServerReached();
+      return isComplete ? 'synced' : 'unreachable';
     } catch (error) {
       if (error instanceof SyncInterruptedError) return error.reason;
       // Remote calls never reject, so the error is SQLite's, and its transaction was rolled back.

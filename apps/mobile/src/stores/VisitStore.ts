@@ -1,4 +1,5 @@
 import {
+  type Checklist,
   type ChecklistState,
   MAX_VISITS_PER_SEARCH,
   type Visit,
@@ -56,23 +57,7 @@ export class VisitStore {
 
   setChecklistItem(visitId: string, itemId: string, state: ChecklistState): void {
     const visit = this.requireVisit(visitId);
-    const fields = { [itemId]: state };
-    const updatedAt = this.context.getNextUpdatedAt(visit);
-    this.context.commitWrites([
-      {
-        changes: {
-          visits: [{ ...visit, checklist: { ...visit.checklist, ...fields }, updatedAt }],
-        },
-        edit: {
-          operation: 'update',
-          recordType: 'checklist',
-          recordId: visitId,
-          visitId,
-          fields,
-          updatedAt,
-        },
-      },
-    ]);
+    this.context.commitWrites(this.buildChecklistWrites(visit, { [itemId]: state }));
   }
 
   deleteVisit(visitId: string): void {
@@ -82,7 +67,11 @@ export class VisitStore {
     ]);
   }
 
-  buildCreationWrites(visitId: string, fields: VisitFields): LocalWrite[] {
+  buildCreationWrites(
+    visitId: string,
+    fields: VisitFields,
+    checklist: Checklist = {},
+  ): LocalWrite[] {
     if (this.isFull) throw new RangeError(`a search holds at most ${MAX_VISITS_PER_SEARCH} visits`);
     const visit: Visit = {
       ...visitFieldsSchema.parse(fields),
@@ -98,6 +87,7 @@ export class VisitStore {
         changes: { visits: [visit] },
         edit: { operation: 'create', recordType: 'visit', recordId: visitId, visitId },
       },
+      ...this.buildChecklistWrites(visit, checklist),
     ];
   }
 
@@ -144,5 +134,25 @@ export class VisitStore {
     const visit = this.byId.get(visitId);
     if (!visit) throw new Error(`visit ${visitId} is not in search ${this.context.searchId}`);
     return visit;
+  }
+
+  private buildChecklistWrites(visit: Visit, fields: Checklist): LocalWrite[] {
+    if (Object.keys(fields).length === 0) return [];
+
+    const updatedAt = this.context.getNextUpdatedAt(visit);
+    const checklist = { ...visit.checklist, ...fields };
+    return [
+      {
+        changes: { visits: [{ ...visit, checklist, updatedAt }] },
+        edit: {
+          operation: 'update',
+          recordType: 'checklist',
+          recordId: visit.id,
+          visitId: visit.id,
+          fields,
+          updatedAt,
+        },
+      },
+    ];
   }
 }

@@ -22,7 +22,7 @@ function applyDeletion(search: SearchStore, { recordType, recordId }: Deletion):
       search.visits.removeVisit(recordId);
       search.ratings.removeVisit(recordId);
       search.photos.removeVisit(recordId);
-      search.drafts.byVisitId.delete(recordId);
+      search.drafts.removeVisit(recordId);
       break;
     case 'photo':
       search.photos.removePhoto(recordId);

@@ -1,6 +1,5 @@
 import { loadSearches } from '../database/loadSearches';
 import { openDatabase } from '../database/openDatabase';
-import { requeueInterruptedUploads } from '../database/photoQueries';
 import type { StoreServices } from '../services/StoreServices';
 import { AccountData } from './AccountData';
 import { AccountStore } from './AccountStore';
@@ -8,6 +7,7 @@ import { ArticleStore } from './ArticleStore';
 import { DeviceStore } from './DeviceStore';
 import { NotebookStore } from './NotebookStore';
 import { PhotoImporter } from './PhotoImporter';
+import { reconcilePhotoFiles } from './reconcilePhotoFiles';
 import { SharingStore } from './SharingStore';
 import { SyncStore } from './SyncStore';
 
@@ -24,12 +24,16 @@ export interface Stores {
 /** Migrates the local database and loads it. It makes no request and starts no timer. */
 export async function openStores(services: StoreServices): Promise<Stores> {
   const database = await openDatabase(services.sqliteExecutor);
-  requeueInterruptedUploads(database);
   const device = new DeviceStore(database, services);
   const articles = new ArticleStore(database, services, device);
   const notebook = new NotebookStore(database, services, device);
   for (const changes of loadSearches(database)) notebook.applyChanges(changes);
-  await notebook.deleteOrphanedFiles();
+  try {
+    await reconcilePhotoFiles(notebook, services.photoFiles);
+  } catch (error) {
+    // The notebook must open on a full disk. The next launch tries again.
+    console.warn('reconcilePhotoFiles failed', error);
+  }
 
   const stores = { device, notebook, sync: new SyncStore(database, services, device, notebook) };
   const account = new AccountStore(services, stores, new AccountData(database, stores));

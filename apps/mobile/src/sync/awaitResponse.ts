@@ -18,14 +18,18 @@ export function getRefusalCode(failure: ApiFailure): ErrorCode | null {
   return failure.code === 'rate_limited' || failure.code === 'unauthorized' ? null : failure.code;
 }
 
-/** Resolves with the API's value or refusal; throws `SyncInterruptedError` on any other outcome. */
+/**
+ * Resolves with the API's value or refusal; `code` is null when the request got no usable answer.
+ * Throws `SyncInterruptedError` when the following requests are certain to fail too.
+ */
 export async function awaitResponse<Value>(
   { signal }: SyncContext,
   call: Promise<ApiResult<Value>>,
-): Promise<{ ok: true; value: Value } | { ok: false; code: ErrorCode }> {
+): Promise<{ ok: true; value: Value } | { ok: false; code: ErrorCode | null }> {
   const result = await call;
   if (signal.aborted) throw new SyncInterruptedError('signedOut');
   if (result.ok) return result;
+  if (result.failure.kind === 'unreachable') return { ok: false, code: null };
   if (result.failure.kind === 'sessionExpired') throw new SyncInterruptedError('sessionExpired');
 
   const code = getRefusalCode(result.failure);

@@ -1,19 +1,40 @@
+import type { VisitDraft } from '../database/localRecords';
 import { insertNotice } from '../database/notices';
 import { deleteEntries, hasSearchEntry } from '../database/pendingChangeQueries';
 import { setSince } from '../database/pullCursors';
-import type { PendingChange } from '../database/schema';
+import { findRecord, findSearch } from '../database/recordQueries';
+import { type PendingChange, visits } from '../database/schema';
 import type { Deletion, SearchChanges } from '../database/SearchChanges';
 import { storeSearchChanges } from '../database/storeSearchChanges';
-import { buildRemovalNotice } from './buildRemovalNotice';
+import { buildRecoveredDraft } from './buildRecoveredDraft';
 import { mergeRemoteRecords, type RemoteRecords } from './mergeRemoteRecords';
+import { buildSearchRemovalNotice, buildVisitRemovalNotice } from './removalNotices';
 import type { SyncContext } from './SyncContext';
 
-function storeChangesAndNotices({ database }: SyncContext, changes: SearchChanges): void {
-  for (const deletion of changes.deletions ?? []) {
-    const notice = buildRemovalNotice(database, changes.searchId, deletion);
-    if (notice) insertNotice(database, notice);
+/** Stores the notice that `deletion` needs, and returns the draft recovered from a deleted visit. */
+function keepUnsentWork(context: SyncContext, searchId: string, deletion: Deletion): VisitDraft[] {
+  const { database } = context;
+  const search = findSearch(database, searchId);
+  if (!search) return [];
+  if (deletion.recordType === 'search') {
+    insertNotice(database, buildSearchRemovalNotice(database, search));
   }
-  storeSearchChanges(database, changes);
+  if (deletion.recordType !== 'visit') return [];
+
+  const visit = findRecord(database, visits, { searchId, id: deletion.recordId });
+  const draft = visit && buildRecoveredDraft(context, visit);
+  if (!draft) return [];
+  insertNotice(database, buildVisitRemovalNotice(search, visit));
+  return [draft];
+}
+
+/** Returns what it stored: `changes`, with the drafts recovered from the visits that they delete. */
+function storeRemoteChanges(context: SyncContext, changes: SearchChanges): SearchChanges {
+  const { searchId, deletions = [] } = changes;
+  const drafts = deletions.flatMap((deletion) => keepUnsentWork(context, searchId, deletion));
+  const storedChanges = { ...changes, drafts };
+  storeSearchChanges(context.database, storedChanges);
+  return storedChanges;
 }
 
 /** Stores a pull, or the response to `sentEntries`, in one transaction. */
@@ -29,8 +50,7 @@ export function commitRemoteRecords(
   const committedChanges = database.transaction(() => {
     // Cleared before the merge, so that a change which lost on the server loses here too.
     if (sentEntries) deleteEntries(database, sentEntries);
-    const changes = mergeRemoteRecords(context, searchId, records);
-    storeChangesAndNotices(context, changes);
+    const changes = storeRemoteChanges(context, mergeRemoteRecords(context, searchId, records));
     if (records.syncTimestamp !== undefined) setSince(database, searchId, records.syncTimestamp);
     return changes;
   });
@@ -43,7 +63,8 @@ export function commitRemoteDeletion(
   searchId: string,
   deletion: Deletion,
 ): void {
-  const changes = { searchId, deletions: [deletion] };
-  context.database.transaction(() => storeChangesAndNotices(context, changes));
-  context.onCommit(changes);
+  const committedChanges = context.database.transaction(() =>
+    storeRemoteChanges(context, { searchId, deletions: [deletion] }),
+  );
+  context.onCommit(committedChanges);
 }

@@ -1,4 +1,4 @@
-import type { Photo, Visit, VisitRatings } from '@property-visit-notes/domain';
+import type { Photo, PhotoUploadState, Visit, VisitRatings } from '@property-visit-notes/domain';
 import type { RemoteChanges } from '@property-visit-notes/protocol';
 import { omit, uniq } from 'es-toolkit';
 
@@ -33,6 +33,13 @@ function mergeRatings(overlay: PendingOverlay, userId: string, record: VisitRati
   };
 }
 
+function getUploadState(photo: Photo, storedPhoto: LocalPhoto | undefined): PhotoUploadState {
+  if (photo.remoteKey !== null) return 'done';
+  // Only a server that was restored from a backup loses a file that it had.
+  const hasServerLostFile = Boolean(storedPhoto?.remoteKey);
+  return storedPhoto && !hasServerLostFile ? storedPhoto.uploadState : 'queued';
+}
+
 /** Adds the fields that exist on the phone only. */
 function mergePhotos({ database }: SyncContext, searchId: string, photos: Photo[]): LocalPhoto[] {
   if (photos.length === 0) return [];
@@ -46,7 +53,7 @@ function mergePhotos({ database }: SyncContext, searchId: string, photos: Photo[
       ...photo,
       localUri: storedPhoto?.localUri ?? null,
       thumbnailUri: storedPhoto?.thumbnailUri ?? null,
-      uploadState: photo.remoteKey === null ? (storedPhoto?.uploadState ?? 'queued') : 'done',
+      uploadState: getUploadState(photo, storedPhoto),
       failedUploadCount: storedPhoto?.failedUploadCount ?? 0,
     };
   });

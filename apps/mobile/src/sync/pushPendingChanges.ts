@@ -1,17 +1,9 @@
-import type { ErrorCode } from '@property-visit-notes/protocol';
 import { sortBy } from 'es-toolkit';
 
-import {
-  deleteEntries,
-  listPendingRequests,
-  type PendingRequest,
-  setRejectionCode,
-} from '../database/pendingChangeQueries';
-import type { Deletion } from '../database/SearchChanges';
-import { awaitResponse } from './awaitResponse';
-import { commitRemoteDeletion, commitRemoteRecords } from './commitRemoteChanges';
-import { listSendableEntries } from './listSendableEntries';
-import { sendEntries } from './sendEntries';
+import { listPendingRequests, type PendingRequest } from '../database/pendingChangeQueries';
+import { pullRemoteChanges } from './pullRemoteChanges';
+import { pushRequest } from './pushRequest';
+import { POLL_INTERVAL_MS } from './scheduleSyncs';
 import type { SyncContext } from './SyncContext';
 
 type RequestKind = `${PendingRequest['operation']} ${PendingRequest['recordType']}`;
@@ -35,41 +27,26 @@ const PUSH_ORDER: readonly RequestKind[] = [
   'create photo',
 ];
 
-/** Returns the record that a refusal proves deleted, or null when it proves no deletion. */
-function getRefusalDeletion(request: PendingRequest, code: ErrorCode): Deletion | null {
-  const { searchId, recordType, recordId, visitId } = request;
-  if (code === 'membership_required') return { recordType: 'search', recordId: searchId };
-  // A photo's 410 can mean the photo or its visit; the tombstone in the next pull says which.
-  if (code !== 'record_deleted' || recordType === 'search' || recordType === 'photo') return null;
-  return visitId === null
-    ? { recordType: 'criterion', recordId }
-    : { recordType: 'visit', recordId: visitId };
-}
-
-async function pushRequest(context: SyncContext, request: PendingRequest): Promise<void> {
-  const { database } = context;
-  const { searchId, operation } = request;
-  // Read now, because the user may have edited or deleted the record during an earlier request.
-  const entries = listSendableEntries(database, request);
-  if (entries.length === 0) return;
-
-  const response = await awaitResponse(context, sendEntries(context, entries));
-  if (!response.ok) {
-    const deletion = getRefusalDeletion(request, response.code);
-    if (deletion) commitRemoteDeletion(context, searchId, deletion);
-    else setRejectionCode(database, entries, response.code);
-  } else if (operation === 'delete') {
-    deleteEntries(database, entries);
-  } else {
-    commitRemoteRecords(context, searchId, response.value, entries);
-  }
-  context.onRequestSettled(request);
-}
-
-/** Sends the queue, one request at a time. A rejected request does not hold back the others. */
-export async function pushPendingChanges(context: SyncContext): Promise<void> {
+/**
+ * Sends the queue, one request at a time, and resolves with whether each one was answered. A request
+ * that is rejected, or that the server cannot process, does not hold back the others.
+ */
+export async function pushPendingChanges(context: SyncContext): Promise<boolean> {
+  const { clock } = context.services;
   const requests = sortBy(listPendingRequests(context.database), [
     ({ operation, recordType }) => PUSH_ORDER.indexOf(`${operation} ${recordType}`),
   ]);
-  for (const request of requests) await pushRequest(context, request);
+
+  let isComplete = true;
+  let nextPullAt = clock.getTime() + POLL_INTERVAL_MS;
+  for (const request of requests) {
+    const isAnswered = await pushRequest(context, request);
+    if (!isAnswered) isComplete = false;
+    // In an outage the poll fails too, which ends the sync. A long push must not delay the polls.
+    if (!isAnswered || clock.getTime() >= nextPullAt) {
+      await pullRemoteChanges(context);
+      nextPullAt = clock.getTime() + POLL_INTERVAL_MS;
+    }
+  }
+  return isComplete;
 }

@@ -2,7 +2,7 @@ import { debounce } from 'es-toolkit';
 
 import type { DeviceStatus, Unsubscribe } from '../services/DeviceStatus';
 
-const POLL_INTERVAL_MS = 15_000;
+export const POLL_INTERVAL_MS = 15_000;
 /** Lets a burst of taps travel as one request. */
 const EDIT_DEBOUNCE_MS = 800;
 

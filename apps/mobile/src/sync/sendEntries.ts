@@ -14,12 +14,12 @@ import type { SyncClient } from '../services/SyncClient';
 import type { RemoteRecords } from './mergeRemoteRecords';
 import type { SyncContext } from './SyncContext';
 
-type Response = Promise<ApiResult<RemoteRecords>>;
+type PendingResult = Promise<ApiResult<RemoteRecords>>;
 
 async function mapResponse<Value>(
   call: Promise<ApiResult<Value>>,
   toRecords: (value: Value) => RemoteRecords,
-): Response {
+): PendingResult {
   const result = await call;
   return result.ok ? { ok: true, value: toRecords(result.value) } : result;
 }
@@ -29,7 +29,7 @@ function throwInvalidEntry({ operation, recordType, recordId }: PendingChange): 
 }
 
 /** A creation carries the record's current fields. */
-function sendCreation({ database, services }: SyncContext, entry: PendingChange): Response {
+function sendCreation({ database, services }: SyncContext, entry: PendingChange): PendingResult {
   const client = services.syncClient;
   const { searchId, recordId: id, sequence } = entry;
   switch (entry.recordType) {
@@ -64,7 +64,11 @@ function sendCreation({ database, services }: SyncContext, entry: PendingChange)
   }
 }
 
-function sendUpdate(client: SyncClient, entry: PendingChange, changes: FieldChanges): Response {
+function sendUpdate(
+  client: SyncClient,
+  entry: PendingChange,
+  changes: FieldChanges,
+): PendingResult {
   const parameters = [entry.searchId, entry.recordId, changes] as const;
   switch (entry.recordType) {
     case 'search':
@@ -116,7 +120,10 @@ function buildFieldChanges(entries: readonly PendingChange[]): FieldChanges {
 }
 
 /** Sends the entries of one `PendingRequest`, and resolves with the record that the server merged. */
-export function sendEntries(context: SyncContext, entries: readonly PendingChange[]): Response {
+export function sendEntries(
+  context: SyncContext,
+  entries: readonly PendingChange[],
+): PendingResult {
   const { syncClient } = context.services;
   const [entry] = entries;
   if (!entry) throw new RangeError('entries must not be empty');

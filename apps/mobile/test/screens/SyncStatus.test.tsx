@@ -18,12 +18,14 @@ async function openRejectedCriterion() {
   return search;
 }
 
-async function openRemovedVisitNotice() {
-  const { camille, alex, search, alexSearch, searchId, visitId } = await createSharedSearch();
+/** Camille deletes a record while Alex has an unsent note in it. */
+async function openRemovalNotice(recordType: 'visit' | 'search') {
+  const { camille, alex, search, alexSearch, visitId } = await createSharedSearch();
   alexSearch.visits.updateVisit(visitId, { notes: 'Ask about the roof' });
-  search.visits.deleteVisit(visitId);
+  if (recordType === 'visit') search.visits.deleteVisit(visitId);
+  else search.deleteSearch();
   await camille.stores.sync.syncNow();
-  await renderApp(alex, `/searches/${searchId}`);
+  await renderApp(alex);
   return alex;
 }
 
@@ -49,8 +51,16 @@ describe('SyncBanner', () => {
     expect(screen.getByText('Storage full · sync is paused')).toBeOnTheScreen();
   });
 
-  test('offers to copy the unsent text of a removed visit', async () => {
-    const phone = await openRemovedVisitNotice();
+  test('leads to the draft of a removed visit, which saves as a new one', async () => {
+    await openRemovalNotice('visit');
+
+    await pressButtons('Open the draft', 'Save visit');
+
+    expect(screen.getByText('Ask about the roof')).toBeOnTheScreen();
+  });
+
+  test('offers to copy the unsent text of a removed search', async () => {
+    const phone = await openRemovalNotice('search');
 
     await pressButtons('See my text', 'Copy my text');
 
@@ -58,11 +68,11 @@ describe('SyncBanner', () => {
   });
 
   test('removes the notice once its text is deleted', async () => {
-    await openRemovedVisitNotice();
+    await openRemovalNotice('search');
 
     await pressButtons('See my text', 'Delete this text');
 
-    expect(screen.queryByText('“Rue Bonnand” was removed')).toBeNull();
+    expect(screen.queryByText(/was removed$/)).toBeNull();
   });
 });
 

@@ -7,6 +7,7 @@ export function buildDraft(overrides: Partial<VisitDraft> = {}): VisitDraft {
   return {
     visitId: 'draft',
     isNewVisit: true,
+    recoveredFrom: null,
     values: buildVisitFormValues(),
     baseValues: buildVisitFormValues(),
     changedStars: {},

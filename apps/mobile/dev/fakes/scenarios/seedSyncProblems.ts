@@ -1,6 +1,7 @@
+import { formatVisitFormValues } from '@property-visit-notes/domain';
 import { eq } from 'drizzle-orm';
 
-import { notices, pendingChanges, photos, visits } from '../../../src/database/schema';
+import { drafts, notices, pendingChanges, photos, visits } from '../../../src/database/schema';
 import { type ProblemContext, SAMPLE_USER_ID } from './sampleTypes';
 
 export function expireSession({ backend }: ProblemContext): void {
@@ -25,7 +26,8 @@ export function seedSyncProblems(context: ProblemContext): void {
     .where(eq(photos.visitId, 'bonnand'))
     .run();
   seedRejections(context);
-  seedNotices(context);
+  seedRemovedVisit(context);
+  seedRemovedSearch(context);
 }
 
 function seedRejections({ database }: ProblemContext): void {
@@ -41,28 +43,58 @@ function seedRejections({ database }: ProblemContext): void {
     .run();
 }
 
-function seedNotices({ database, selectText }: ProblemContext): void {
+function seedRemovedVisit({ database, selectText, getDateTime }: ProblemContext): void {
   const addressLabel = 'Rue Paul-Bert, Part-Dieu';
+  const visitedAt = getDateTime(-1, 11);
+  const baseValues = formatVisitFormValues({ listingType: 'sale', visitedAt }, () => '');
+  database
+    .insert(drafts)
+    .values({
+      searchId: 'lyon',
+      visitId: 'paul-bert',
+      isNewVisit: true,
+      recoveredFrom: { checklist: {} },
+      values: {
+        ...baseValues,
+        addressLabel,
+        price: '312000',
+        areaM2: '61',
+        floor: '2',
+        rooms: '3',
+      },
+      baseValues,
+      changedStars: { brightness: 4 },
+      addedPhotos: [],
+      removedPhotoIds: [],
+    })
+    .run();
+  database
+    .insert(notices)
+    .values({
+      kind: 'visitRemoved',
+      searchId: 'lyon',
+      searchTitle: selectText('Our flat in Lyon', 'Notre appartement à Lyon'),
+      draftId: 'paul-bert',
+      addressLabel,
+      unsentTexts: [],
+      unsentPhotoCount: 0,
+    })
+    .run();
+}
+
+function seedRemovedSearch({ database, selectText }: ProblemContext): void {
   const text = selectText(
     'Ask for the last three service charge statements.',
     'Demander les trois derniers relevés de charges.',
   );
   database
     .insert(notices)
-    .values([
-      {
-        kind: 'visitRemoved',
-        searchTitle: selectText('Our flat in Lyon', 'Notre appartement à Lyon'),
-        addressLabel,
-        unsentTexts: [{ addressLabel, field: 'notes', text }],
-        unsentPhotoCount: 2,
-      },
-      {
-        kind: 'searchRemoved',
-        searchTitle: selectText('Paul’s studio', 'Le studio de Paul'),
-        unsentTexts: [],
-        unsentPhotoCount: 0,
-      },
-    ])
+    .values({
+      kind: 'searchRemoved',
+      searchId: 'studio',
+      searchTitle: selectText('Paul’s studio', 'Le studio de Paul'),
+      unsentTexts: [{ addressLabel: 'Rue de Marseille, Guillotière', field: 'notes', text }],
+      unsentPhotoCount: 2,
+    })
     .run();
 }

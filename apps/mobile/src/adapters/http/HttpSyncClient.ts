@@ -34,34 +34,34 @@ import type { AuthorizedHttpClient } from './AuthorizedHttpClient';
 import { buildSearchPath } from './buildSearchPath';
 import { createJsonParser, parseEmptyResponse } from './responses';
 
-type Response<Value = void> = Promise<ApiResult<Value>>;
+type PendingResult<Value = void> = Promise<ApiResult<Value>>;
 
 /** Record writes are safe to retry: the phone chooses the ids, and each change has a `sequence`. */
 export class HttpSyncClient implements SyncClient {
   constructor(private readonly client: AuthorizedHttpClient) {}
 
-  listSearches(): Response<SearchList> {
+  listSearches(): PendingResult<SearchList> {
     return this.sendGet('/searches', searchListSchema);
   }
 
-  getChanges(searchId: string, since: number): Response<RemoteChanges> {
+  getChanges(searchId: string, since: number): PendingResult<RemoteChanges> {
     const path = buildSearchPath(searchId, 'changes');
     return this.sendGet(`${path}?since=${since}`, remoteChangesSchema);
   }
 
-  createSearch(creation: SearchCreation): Response<Search> {
+  createSearch(creation: SearchCreation): PendingResult<Search> {
     return this.sendPost('/searches', creation, searchSchema);
   }
 
-  updateSearch(searchId: string, changes: FieldChanges): Response<Search> {
+  updateSearch(searchId: string, changes: FieldChanges): PendingResult<Search> {
     return this.sendPatch(buildSearchPath(searchId), changes, searchSchema);
   }
 
-  deleteSearch(searchId: string): Response {
+  deleteSearch(searchId: string): PendingResult {
     return this.sendDelete(buildSearchPath(searchId));
   }
 
-  createCriterion(searchId: string, creation: CriterionCreation): Response<Criterion> {
+  createCriterion(searchId: string, creation: CriterionCreation): PendingResult<Criterion> {
     return this.sendPost(buildSearchPath(searchId, 'criteria'), creation, criterionSchema);
   }
 
@@ -69,60 +69,68 @@ export class HttpSyncClient implements SyncClient {
     searchId: string,
     criterionId: string,
     changes: FieldChanges,
-  ): Response<Criterion> {
+  ): PendingResult<Criterion> {
     const path = buildSearchPath(searchId, 'criteria', criterionId);
     return this.sendPatch(path, changes, criterionSchema);
   }
 
-  deleteCriterion(searchId: string, criterionId: string): Response {
+  deleteCriterion(searchId: string, criterionId: string): PendingResult {
     return this.sendDelete(buildSearchPath(searchId, 'criteria', criterionId));
   }
 
-  updatePriority(searchId: string, criterionId: string, changes: FieldChanges): Response<Priority> {
+  updatePriority(
+    searchId: string,
+    criterionId: string,
+    changes: FieldChanges,
+  ): PendingResult<Priority> {
     const path = buildSearchPath(searchId, 'priorities', criterionId);
     return this.sendPatch(path, changes, prioritySchema);
   }
 
-  createVisit(searchId: string, creation: VisitCreation): Response<Visit> {
+  createVisit(searchId: string, creation: VisitCreation): PendingResult<Visit> {
     return this.sendPost(buildSearchPath(searchId, 'visits'), creation, visitSchema);
   }
 
-  updateVisit(searchId: string, visitId: string, changes: FieldChanges): Response<Visit> {
+  updateVisit(searchId: string, visitId: string, changes: FieldChanges): PendingResult<Visit> {
     return this.sendPatch(buildSearchPath(searchId, 'visits', visitId), changes, visitSchema);
   }
 
-  deleteVisit(searchId: string, visitId: string): Response {
+  deleteVisit(searchId: string, visitId: string): PendingResult {
     return this.sendDelete(buildSearchPath(searchId, 'visits', visitId));
   }
 
-  updateRatings(searchId: string, visitId: string, changes: FieldChanges): Response<VisitRatings> {
+  updateRatings(
+    searchId: string,
+    visitId: string,
+    changes: FieldChanges,
+  ): PendingResult<VisitRatings> {
     const path = buildSearchPath(searchId, 'visits', visitId, 'ratings');
     return this.sendPatch(path, changes, visitRatingsSchema);
   }
 
-  updateChecklist(searchId: string, visitId: string, changes: FieldChanges): Response<Visit> {
+  updateChecklist(searchId: string, visitId: string, changes: FieldChanges): PendingResult<Visit> {
     const path = buildSearchPath(searchId, 'visits', visitId, 'checklist');
     return this.sendPatch(path, changes, visitSchema);
   }
 
-  dismissTextConflict(searchId: string, visitId: string, conflictId: string): Response {
+  dismissTextConflict(searchId: string, visitId: string, conflictId: string): PendingResult {
     const path = buildSearchPath(searchId, 'visits', visitId, 'text-conflicts', conflictId);
     return this.sendDelete(path);
   }
 
-  createPhoto(searchId: string, creation: PhotoCreation): Response<Photo> {
+  createPhoto(searchId: string, creation: PhotoCreation): PendingResult<Photo> {
     return this.sendPost(buildSearchPath(searchId, 'photos'), creation, photoSchema);
   }
 
-  deletePhoto(searchId: string, photoId: string): Response {
+  deletePhoto(searchId: string, photoId: string): PendingResult {
     return this.sendDelete(buildSearchPath(searchId, 'photos', photoId));
   }
 
-  listInvitations(searchId: string, signal?: AbortSignal): Response<Invitation[]> {
+  listInvitations(searchId: string, signal?: AbortSignal): PendingResult<Invitation[]> {
     return this.sendGet(buildSearchPath(searchId, 'invitations'), invitationSchema.array(), signal);
   }
 
-  createInvitation(searchId: string): Response<Invitation> {
+  createInvitation(searchId: string): PendingResult<Invitation> {
     return this.client.sendRequest({
       method: 'POST',
       path: buildSearchPath(searchId, 'invitations'),
@@ -133,15 +141,15 @@ export class HttpSyncClient implements SyncClient {
     });
   }
 
-  revokeInvitation(searchId: string, invitationId: string): Response {
+  revokeInvitation(searchId: string, invitationId: string): PendingResult {
     return this.sendDelete(buildSearchPath(searchId, 'invitations', invitationId));
   }
 
-  redeemInvitation(code: string): Response<{ searchId: string }> {
+  redeemInvitation(code: string): PendingResult<{ searchId: string }> {
     return this.sendPost('/invitations/redeem', { code }, redemptionSchema);
   }
 
-  revokeMember(searchId: string, userId: string): Response {
+  revokeMember(searchId: string, userId: string): PendingResult {
     return this.client.sendRequest({
       method: 'DELETE',
       path: buildSearchPath(searchId, 'members', userId),
@@ -155,12 +163,16 @@ export class HttpSyncClient implements SyncClient {
     path: string,
     schema: z.ZodType<Value>,
     signal?: AbortSignal,
-  ): Response<Value> {
+  ): PendingResult<Value> {
     const parseResponse = createJsonParser(schema);
     return this.client.sendRequest({ method: 'GET', path, parseResponse, signal });
   }
 
-  private sendPost<Value>(path: string, body: object, schema: z.ZodType<Value>): Response<Value> {
+  private sendPost<Value>(
+    path: string,
+    body: object,
+    schema: z.ZodType<Value>,
+  ): PendingResult<Value> {
     const parseResponse = createJsonParser(schema);
     return this.client.sendRequest({ method: 'POST', path, body, parseResponse });
   }
@@ -169,12 +181,12 @@ export class HttpSyncClient implements SyncClient {
     path: string,
     changes: FieldChanges,
     schema: z.ZodType<Value>,
-  ): Response<Value> {
+  ): PendingResult<Value> {
     const parseResponse = createJsonParser(schema);
     return this.client.sendRequest({ method: 'PATCH', path, body: { changes }, parseResponse });
   }
 
-  private sendDelete(path: string): Response {
+  private sendDelete(path: string): PendingResult {
     return this.client.sendRequest({ method: 'DELETE', path, parseResponse: parseEmptyResponse });
   }
 }

@@ -14,7 +14,7 @@ export const deviceState = sqliteTable('deviceState', {
   appearance: text().$type<Appearance>().notNull().default('system'),
   serverClockOffsetMs: integer().notNull().default(0),
   lastSyncedAt: integer(),
-  /** Set while the picker is open, because Android may destroy the app meanwhile. */
+  /** Set while photos are picked and imported, because Android may destroy the app meanwhile. */
   pendingPhotoTarget: text({ mode: 'json' }).$type<PhotoTarget>(),
 });
 export type DeviceState = typeof deviceState.$inferSelect;

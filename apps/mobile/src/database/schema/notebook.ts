@@ -12,7 +12,7 @@ import {
 } from '@property-visit-notes/domain';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { ImportedPhoto, SearchPreferences } from '../localRecords';
+import type { ImportedPhoto, SearchPreferences, VisitDraft } from '../localRecords';
 
 export const searches = sqliteTable('searches', {
   id: text().primaryKey(),
@@ -149,6 +149,7 @@ export const drafts = sqliteTable(
     ...searchReference,
     visitId: text().notNull(),
     isNewVisit: integer({ mode: 'boolean' }).notNull(),
+    recoveredFrom: text({ mode: 'json' }).$type<VisitDraft['recoveredFrom']>(),
     values: text({ mode: 'json' }).$type<VisitFormValues>().notNull(),
     baseValues: text({ mode: 'json' }).$type<VisitFormValues>().notNull(),
     changedStars: text({ mode: 'json' }).$type<RatingsByCriterionId>().notNull(),

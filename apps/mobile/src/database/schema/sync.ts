@@ -53,9 +53,13 @@ export const pullCursors = sqliteTable('pullCursors', {
 export const notices = sqliteTable('notices', {
   id: integer().primaryKey({ autoIncrement: true }),
   kind: text().$type<'searchRemoved' | 'visitRemoved'>().notNull(),
+  searchId: text().notNull(),
   searchTitle: text().notNull(),
+  /** For `visitRemoved`: the `visitId` of the draft that keeps the unsent work. */
+  draftId: text(),
   /** Null for `searchRemoved`. */
   addressLabel: text(),
+  /** Empty for `visitRemoved`, as `unsentPhotoCount` is 0. */
   unsentTexts: text({ mode: 'json' }).$type<UnsentText[]>().notNull(),
   unsentPhotoCount: integer().notNull(),
 });

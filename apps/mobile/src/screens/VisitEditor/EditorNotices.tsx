@@ -29,12 +29,12 @@ export const EditorNotices = observer(function EditorNotices({
 
   return (
     <>
-      {session.isDetached && (
+      {session.isRecovered && (
         <Banner
           tone="warning"
           icon={Trash}
           title={t`This visit was deleted on another phone`}
-          description={t`Its photos are gone, but its text and your ratings are still here. Save them as a new visit.`}
+          description={t`Its details, your ratings and your unsent photos are still here. Save them as a new visit.`}
         />
       )}
       {session.isOverVisitLimit && (

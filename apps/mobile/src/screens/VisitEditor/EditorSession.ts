@@ -19,11 +19,8 @@ import type { SearchStore } from '../../stores/SearchStore';
 export class EditorSession {
   /** True while the latest change exists in memory only. */
   hasStorageFailed = false;
-  /** True once the edited visit was deleted, and the draft became that of a new visit. */
-  isDetached = false;
   private isAddingPhotos = false;
   private isClosed = false;
-  private readonly initialRatings: RatingsByCriterionId;
 
   constructor(
     readonly search: SearchStore,
@@ -32,18 +29,18 @@ export class EditorSession {
     makeObservable<this, 'workingCopy' | 'isAddingPhotos' | 'updateDraft'>(this, {
       workingCopy: observableRef,
       hasStorageFailed: observable,
-      isDetached: observable,
       isAddingPhotos: observable,
       visitId: computed,
       isNewVisit: computed,
+      isRecovered: computed,
       hasChanges: computed,
       ratings: computed({ equals: compareShallow }),
       photos: computed({ equals: compareShallow }),
       setAddingPhotos: action,
-      detachFromVisit: action,
+      switchToRecoveredDraft: action,
+      submitDraft: action,
       updateDraft: action,
     });
-    this.initialRatings = this.ratings;
   }
 
   get visitId(): string {
@@ -52,6 +49,11 @@ export class EditorSession {
 
   get isNewVisit(): boolean {
     return this.workingCopy.isNewVisit;
+  }
+
+  /** Whether the draft keeps the work on a visit that was deleted on another phone. */
+  get isRecovered(): boolean {
+    return this.workingCopy.recoveredFrom !== null;
   }
 
   get values(): VisitFormValues {
@@ -77,8 +79,11 @@ export class EditorSession {
     return this.isAddingPhotos || changeCount > 0 || !isEqual(values, baseValues);
   }
 
-  get isVisitDeleted(): boolean {
-    return !this.isNewVisit && !this.search.visits.byId.has(this.visitId);
+  /** True once the edited visit is deleted while this phone has unsent work on it. */
+  get needsRecovery(): boolean {
+    const { visits, drafts } = this.search;
+    if (this.isNewVisit || visits.byId.has(this.visitId)) return false;
+    return this.hasChanges || drafts.byVisitId.has(this.visitId);
   }
 
   get isOverVisitLimit(): boolean {
@@ -89,7 +94,7 @@ export class EditorSession {
   hasDefaultValue(field: keyof VisitFormValues): boolean {
     return (
       this.isNewVisit &&
-      !this.isDetached &&
+      !this.isRecovered &&
       this.values[field] === this.workingCopy.baseValues[field]
     );
   }
@@ -122,14 +127,17 @@ export class EditorSession {
     );
   }
 
-  /** Makes the draft that of a new visit. A deleted visit's id cannot be used again. */
-  detachFromVisit(newVisitId: string): void {
-    this.isDetached = true;
+  /** Sync has stored no recovered draft when a full disk had kept the changes in memory only. */
+  switchToRecoveredDraft(): void {
+    const { values, changedStars } = this.workingCopy;
+    const recoveredDraft = this.search.drafts.byVisitId.get(this.visitId);
     this.updateDraft({
-      visitId: newVisitId,
       isNewVisit: true,
+      recoveredFrom: { checklist: {} },
       removedPhotoIds: [],
-      changedStars: { ...this.initialRatings, ...this.workingCopy.changedStars },
+      ...recoveredDraft,
+      values,
+      changedStars: { ...recoveredDraft?.changedStars, ...changedStars },
     });
   }
 
@@ -148,7 +156,8 @@ export class EditorSession {
   }
 
   submitDraft(fields: VisitFields): void {
-    this.search.drafts.submitDraft(this.draft, fields);
+    const visitId = this.search.drafts.submitDraft(this.draft, fields);
+    this.workingCopy = { ...this.workingCopy, visitId };
     this.isClosed = true;
   }
 

@@ -20,14 +20,14 @@ export interface EditorTarget {
   draftId?: string;
 }
 
-export function useEditorSession(
+export function useEditorSessionFactory(): (
   search: SearchStore,
-  { visitId, draftId }: EditorTarget,
-): EditorSession {
+  target: EditorTarget,
+) => EditorSession {
   const { clock, createId } = useServices();
   const { formatEditableNumber } = useFormatters();
 
-  function loadDraft(): VisitDraft {
+  function loadDraft(search: SearchStore, { visitId, draftId }: EditorTarget): VisitDraft {
     const visit = visitId === undefined ? undefined : search.visits.byId.get(visitId);
     const newVisitFields = {
       listingType: getDefaultListingType(search.record.goal),
@@ -41,6 +41,7 @@ export function useEditorSession(
     return {
       visitId: visitId ?? createId(),
       isNewVisit: visitId === undefined,
+      recoveredFrom: null,
       values,
       baseValues: values,
       changedStars: {},
@@ -49,17 +50,22 @@ export function useEditorSession(
     };
   }
 
-  const [session] = useState(() => untracked(() => new EditorSession(search, loadDraft())));
+  return (search, target) => untracked(() => new EditorSession(search, loadDraft(search, target)));
+}
+
+export function useEditorSession(search: SearchStore, target: EditorTarget): EditorSession {
+  const createSession = useEditorSessionFactory();
+  const [session] = useState(() => createSession(search, target));
 
   useEffect(() => session.deleteUnchangedDraft(), [session]);
 
   useEffect(
     () =>
       when(
-        () => session.isVisitDeleted && session.hasChanges,
-        () => session.detachFromVisit(createId()),
+        () => session.needsRecovery,
+        () => session.switchToRecoveredDraft(),
       ),
-    [session, createId],
+    [session],
   );
 
   return session;

@@ -1,5 +1,5 @@
-import { range } from 'es-toolkit';
-import { describe, expect, test } from 'vitest';
+import { noop, range } from 'es-toolkit';
+import { describe, expect, test, vi } from 'vitest';
 
 import { openStores } from '../../../src/stores/openStores';
 import { buildDraft, buildVisitFields } from '../../support/factories';
@@ -87,6 +87,14 @@ describe('files', () => {
     search.drafts.submitDraft(draft, buildVisitFields());
 
     expect(await services.photoFiles.listPaths()).toEqual([search.photos.all[0].localUri]);
+  });
+
+  test('the stores open when the files cannot be listed', async () => {
+    const { services, reopenSearch } = await openDraftWithPhoto();
+    vi.spyOn(console, 'warn').mockImplementationOnce(noop);
+    services.photoFiles.listPaths = () => Promise.reject(new Error('directory is unreadable'));
+
+    expect((await reopenSearch()).drafts.all[0].addedPhotos).toHaveLength(1);
   });
 
   test('a launch deletes only the files that no photo or draft uses', async () => {

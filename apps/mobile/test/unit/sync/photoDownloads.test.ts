@@ -90,6 +90,19 @@ test('keeps the full photo and the thumbnail at the next launch', async () => {
   expect(await services.photoFiles.listPaths()).toEqual([thumbnailUri, localUri]);
 });
 
+test('downloads a photo again after a restore of the database without the files', async () => {
+  const { services, sync, getPhoto } = await createRelativeWithThumbnail();
+  await sync.photos.downloadFullPhoto(getPhoto());
+  const expectedPaths = await services.photoFiles.listPaths();
+  services.photoFiles.contentsByPath.clear();
+
+  const stores = await openStores(services);
+  await stores.sync.photos.transferPhotos();
+  await stores.sync.photos.downloadFullPhoto(stores.notebook.searches[0].photos.all[0]);
+
+  expect(await services.photoFiles.listPaths()).toEqual(expectedPaths);
+});
+
 test('two views of one photo share a download', async () => {
   const { services, sync, getPhoto } = await createRelativeWithThumbnail();
   const downloadPhoto = vi.spyOn(services.photoStore, 'downloadPhoto');

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
 import { UNREACHABLE } from '../../../dev/fakes/FakeConnection';
@@ -11,6 +12,15 @@ async function createPhoneWithPhoto() {
   await startScheduling(phone);
   await phone.addPhoto();
   return { ...phone, getPhoto: () => phone.search.photos.all[0] };
+}
+
+async function createPhoneWithStalledUpload() {
+  const phone = await createPhoneWithPhoto();
+  vi.spyOn(phone.services.photoStore, 'uploadPhoto').mockReturnValueOnce(
+    Promise.withResolvers().promise,
+  );
+  await vi.advanceTimersByTimeAsync(1000);
+  return phone;
 }
 
 /** Fails every upload although the API answers, and records when each one was attempted. */
@@ -78,9 +88,7 @@ test('a photo whose file is missing does not hold back the next one', async () =
 });
 
 test('an upload interrupted by a kill resumes at the next launch', async () => {
-  const { services, searchId, getPhoto } = await createPhoneWithPhoto();
-  vi.spyOn(services.photoStore, 'uploadPhoto').mockReturnValueOnce(Promise.withResolvers().promise);
-  await vi.advanceTimersByTimeAsync(1000);
+  const { services, searchId, getPhoto } = await createPhoneWithStalledUpload();
   expect(getPhoto().uploadState).toBe('uploading');
 
   const { sync, notebook } = await openStores(services);
@@ -91,10 +99,17 @@ test('an upload interrupted by a kill resumes at the next launch', async () => {
   expect(photos.all[0].uploadState).toBe('done');
 });
 
+test('the stores open on a full disk after an interrupted upload', async () => {
+  const { services } = await createPhoneWithStalledUpload();
+  vi.spyOn(console, 'warn').mockImplementationOnce(noop);
+  services.sqliteExecutor.isDiskFull = true;
+
+  expect((await openStores(services)).notebook.searches).toHaveLength(1);
+});
+
 test('a slow upload does not delay a sync', async () => {
-  const { services, search, visitId, getPhoto, getServerRecords } = await createPhoneWithPhoto();
-  vi.spyOn(services.photoStore, 'uploadPhoto').mockReturnValueOnce(Promise.withResolvers().promise);
-  await vi.advanceTimersByTimeAsync(1000);
+  const { services, search, visitId, getPhoto, getServerRecords } =
+    await createPhoneWithStalledUpload();
 
   search.visits.updateVisit(visitId, { price: 230_000 });
   await vi.advanceTimersByTimeAsync(1000);
