@@ -44,7 +44,7 @@ const OTHER_COST_LABEL = matchWords(
 );
 const FINANCING_LABEL = matchWords(
   'mensualites?|credit|pret|emprunt|apport|financement|financer|revenus?|rapport|rentabilite',
-  'mortgage|(?:re)?payments?|income|salary|earn(?:ings?)?|z?estimate|yield|value',
+  'mortgage|(?:re)?payments?|income|salary|guarantors?|earn(?:ings?)?|z?estimate|yield|value',
 );
 /** "prix au m2", "ancien prix", "loyer de reference majore". */
 const OTHER_PRICE_LABEL = matchWords(
@@ -78,6 +78,7 @@ const ROLES_BY_SUFFIX: CategoryPatterns<AmountRole> = [
   ['charges', /^ charges?(?=$|[\n.,)]| \(| comprenant| =| soit)/],
   ['charges', /^\/mo hoa\b|^ service charge(?! ?:| ?£)/],
   ['netPrice', joinPatterns(/^ \(?/, FEES_EXCLUDED, /(?! de notaire| ?:? ?\d)/)],
+  ['netPrice', /^ \+ (?:honoraires|frais) de negociation/],
   ['price', joinPatterns(/^ \(?/, FEES_INCLUDED)],
 ];
 
@@ -112,6 +113,9 @@ const OTHER_FIELD = joinPatterns(
   /[a-z][a-z' ]{2,30}: $/,
 );
 
+/** An agency's legal notice, which names its guarantor and the sums guaranteed. */
+const LEGAL_NOTICE = matchWords('garantie financiere|caisse de garantie|galian|socaf|cegc|qbe');
+
 export function findAmountRole(mention: Mention, isRecurring: boolean): AmountRole {
   const { label, textBefore, textAfter } = mention;
   if (OPTIONAL_EXTRA.test(label) || RANGE_START.test(textBefore)) return 'other';
@@ -120,6 +124,6 @@ export function findAmountRole(mention: Mention, isRecurring: boolean): AmountRo
   return (
     findCategory(textAfter, ROLES_BY_SUFFIX) ??
     findNearestCategory(costLabel, ROLES_BY_LABEL) ??
-    (OTHER_FIELD.test(textBefore) ? 'other' : 'unlabelled')
+    (OTHER_FIELD.test(textBefore) || LEGAL_NOTICE.test(textBefore) ? 'other' : 'unlabelled')
   );
 }

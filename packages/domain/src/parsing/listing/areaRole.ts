@@ -17,12 +17,16 @@ const ENGLISH_PART = matchWords(
   'grounds|conservatory',
 );
 const PART = matchAny(FRENCH_PART, ENGLISH_PART, ANNEX, matchWords('bedrooms?'));
+/** "le jardin de la maison" */
+const PART_OF_DWELLING = joinPatterns(PART, / de (?:la |l'|cette |cet )/, DWELLING);
 /** "avec un pigeonnier de ": a part that `PART` does not list. */
 const UNKNOWN_PART = joinPatterns(
   /\b(?:avec|et) (?:d')?(?:une?|son|sa) /,
   excludeSuffixes(/(?:\w{1,9} )?(?:surface|superficie)/),
   /(?:[a-z-]{1,15} ){1,2}(?:de|d'environ) $/,
 );
+/** "with a large ": the area that follows qualifies a part, as in "with a 300 sq ft garden". */
+const ENGLISH_PART_PREFIX = /\b(?:with|and|plus) an? (?:[a-z-]{1,12} )?$/;
 const LIVING_AREA = matchWords(
   'habitables?|hab|carrez|boutin|(?:living|floor|internal) (?:area|space)|accommodation',
 );
@@ -41,8 +45,17 @@ const ROLES_BY_SUFFIX: CategoryPatterns<AreaRole> = [
     ),
   ],
   // "7 m2 de balcon", "500 m2 plot"
-  ['other', joinPatterns(/^/, APPROXIMATELY, /de |d'|of /, /(?!espace)/, PART)],
-  ['other', /^ (?:en|au) sous[- ]sol/],
+  [
+    'other',
+    joinPatterns(
+      /^/,
+      APPROXIMATELY,
+      /de |d'|of /,
+      /(?:beau |belle |grande? |jolie? )?(?!espace)/,
+      PART,
+    ),
+  ],
+  ['other', /^ (?:(?:en|au) sous[- ]sol|terrain(?= ?[|,]|$|\n(?![\d ']{1,7}m2)))/],
   ['other', joinPatterns(/^ /, ENGLISH_PART, /(?! ?:| size| flat| \d)/)],
 ];
 
@@ -52,7 +65,16 @@ const ROLES_BY_LABEL: CategoryPatterns<AreaRole> = [
     'living',
     /\d ?(?:chambres?|bedrooms?|receptions?)(?:\(s\))? $|rez[- ]de[- ]jardin|maison\+terrain $/,
   ],
-  ['other', matchAny(PART, UNKNOWN_PART, /\bdont\b|\+ $|\b(?:et|and|comprenant) (?:de )?$/)],
+  [
+    'other',
+    matchAny(
+      PART_OF_DWELLING,
+      PART,
+      UNKNOWN_PART,
+      ENGLISH_PART_PREFIX,
+      /\bdont\b|\+ $|\b(?:et|and|comprenant) (?:de )?$/,
+    ),
+  ],
   ['living', matchAny(DWELLING, LIVING_AREA, matchWords(/[tf]\d|type \d|pieces?|home/))],
 ];
 
@@ -71,7 +93,8 @@ const MAX_BEDROOM_AREA_M2 = 40;
 const PLOT_LABEL = /\bsur (?:environ |plus de |pres de )?$/;
 const MIN_PLOT_AREA_M2 = 200;
 /** ", d'une surface de": after a comma, the subject is the dwelling again. */
-const DETACHED_AREA_PHRASE = /, (?:d'une|offrant une|pour une) (?:surface|superficie)/;
+const DETACHED_AREA_PHRASE =
+  /, (?:d'une|offrant une|pour une) (?:surface|superficie)|rooms,? extending/;
 const AREA_NOUN = matchWords('surface|superficie|size|area|offre|developpe|offering|extending');
 /** The separator between the facts of a title or a card: "t3 avec balcon - 65 m2". */
 const FACT_SEPARATOR = /(?:^|[,|/]|\s-) ?$/;

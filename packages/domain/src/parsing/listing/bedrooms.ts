@@ -28,7 +28,11 @@ const DWELLING_SUFFIX = joinPatterns(
 /** The start of a text up to one fact of its title: "appartement renove - paris 6 - ". */
 const TITLE_START = /^[^\n.:]{1,120} [-|] $/;
 
+/** "with a separate one bedroom flat": a second dwelling. */
+const ANNEX_PREFIX = /\b(?:self[- ]contained|separate|additional|(?:with|and|plus) an?) $/;
+
 function isStatedTotal({ isField, noun, label, textBefore, textAfter }: Count): boolean {
+  if (ANNEX_PREFIX.test(label)) return false;
   if (isField || (noun.startsWith('bed') && DWELLING_SUFFIX.test(textAfter))) return true;
   if (noun.startsWith('suite')) return false;
   if (NEXT_FACT.test(textAfter) || TITLE_START.test(textBefore)) return true;

@@ -9,7 +9,12 @@ export function findMonthlyCharges(
   listingType: ListingType | undefined,
 ): number | undefined {
   const candidates = amounts.filter(({ role }) => role === 'charges');
-  const charges = candidates.find(({ period }) => period !== undefined) ?? candidates[0];
+  const periodicCharges = candidates.filter(({ period }) => period !== undefined);
+  // A sale may also state what its sitting tenant pays.
+  const ownerCharges = periodicCharges.find(
+    ({ label }) => listingType === 'sale' && label.includes('copro'),
+  );
+  const charges = ownerCharges ?? periodicCharges[0] ?? candidates[0];
   if (charges === undefined) return undefined;
 
   const { value, period } = charges;

@@ -17,7 +17,9 @@ const FILLER = matchAny(
   /[\s:=()"'«»-]/,
   matchWords('du (?:logement|bien)|excessive'),
   /(?:realise le|du) \d\d\/\d\d\/\d{2,4}/,
-  matchWords('en|classee?|categorie|note|lettre|est|de|rating|rated|band|grade|is|of|current'),
+  matchWords(
+    'en|classee?|categorie|note|lettre|indice|energie|est|de|rating|rated|band|grade|is|of|current',
+  ),
   /\b\d{2,3}\b(?: ?kwh[a-z2/.]{0,10})?/,
   // "dpe / ges : d / b" gives the energy class first.
   /(?<=dpe) ?(?:\/|et) ?ges\b/,

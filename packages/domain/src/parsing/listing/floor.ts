@@ -44,12 +44,12 @@ const OTHER_SUBJECT = matchAny(
       matchWords(
         '(?<!(?:proches?|des|tous) )commerces?|gardien|velos?|de service|de bonne|une chambre',
         '(?:espaces|parties) commune?s|laverie|hall|locaux',
-        'entrance|gym|concierge|shops?|storage',
+        'entrance|gym|concierge|shops?|storage|roof garden|pool',
       ),
     ),
     /(?: [a-z]{1,12}){0,2} (?:au|en|on the) $/,
   ),
-  /lower $/,
+  /(?:lower|jusqu'au|a partir du|(?:above|up to) the) $/,
 );
 /** "au rez-de-chaussee : une entree", "first floor landing": one level of a house. */
 const LEVEL_DESCRIPTION = matchAny(

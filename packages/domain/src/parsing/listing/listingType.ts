@@ -44,6 +44,11 @@ const SALE_HINTS = matchWords(
   'no (?:onward |upward )?chain|chain[- ]free|freehold|leasehold|investors?|investment|in situ',
 );
 
+/** True for an amount in the middle of a sentence that does not call it a price. */
+function isIncidental({ role, label }: Amount): boolean {
+  return role === 'unlabelled' && /[a-z] $/.test(label);
+}
+
 export function findListingType(text: string, amounts: Amount[]): ListingType | undefined {
   const salePrice = findSalePrice(amounts);
   const rent = findRent(amounts);
@@ -54,7 +59,8 @@ export function findListingType(text: string, amounts: Amount[]): ListingType | 
 
   if (hasSalePrice) {
     const isRentFirst = hasRent && amounts.indexOf(rent) < amounts.indexOf(salePrice);
-    return isRentFirst && hasRentWords && !hasSaleWords ? 'rent' : 'sale';
+    const isSaleDoubtful = hasRentWords || isIncidental(salePrice);
+    return isRentFirst && isSaleDoubtful && !hasSaleWords ? 'rent' : 'sale';
   }
   if (hasSaleWords && hasRentWords) return hasRent ? 'rent' : undefined;
   if (hasSaleWords) return 'sale';

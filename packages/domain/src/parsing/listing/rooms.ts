@@ -17,7 +17,7 @@ const PARTIAL_LABEL = joinPatterns(matchAny(LEVEL, ANNEX), /(?: ?:| de| avec| co
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi'];
 /** "t3", "f2bis", "type 4", "type ii", but neither "t2/t3" nor "t3-4". */
 const TYPE_CODE = joinPatterns(
-  /\b(?<!\d[/-])(?:[tf]|(?<=appartement )[tf] |type [tf]? ?)/,
+  /\b(?<!\d[/-])(?:[tf]|(?<=appartement |villa |maison )(?:[tf] |p)|type [tf]? ?)/,
   captureGroup('number', /1[0-2]|[1-9]|deux|trois|quatre|cinq|(?<= )(?:i{1,3}|iv|vi?)/),
   /(?:bis)?\b(?![/-][tf]?\d\b|[.,]\d\b)/,
 );

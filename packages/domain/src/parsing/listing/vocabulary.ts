@@ -64,19 +64,25 @@ const ENGLISH_TITLE = joinPatterns(
 const OTHER_HOUSE = joinPatterns(
   matchWords(
     /(?:etage|chaussee|sein) d'une|floors? of (?:an?|this)/,
-    /dans une|(?:with)?in an?|comme une|esprit|rdc|(?:rez|bas|haut) de/,
+    /dans une|(?:with)?in an?|comme une|residence|esprit|rdc|(?:rez|bas|haut) de/,
   ),
   / (?:\w{1,12} ){0,2}/,
   HOUSE,
 );
+/** "albion house, 12 mill road": the name of a building. */
+const BUILDING_NAME = /\bhouse(?=,? \d{1,4} [a-z ]{3,25} (?:road|street|lane|avenue))/;
+/** "appartement de type studio", "ce joli studio": the apartment is a studio. */
+const STUDIO_SUBJECT =
+  /\b(?:appartement\W{1,3}(?:de type )?|(?:ce|this) (?:[a-z]{1,12} )?)studio\b/;
 
 type DwellingType = 'house' | 'studio' | 'apartment';
 
 /** Returns the type of the first dwelling named: a later one is an annex or a neighbour. */
 export function findDwellingType(text: string): DwellingType | undefined {
-  const subject = ENGLISH_TITLE.exec(text)?.[0] ?? text.replace(OTHER_HOUSE, '');
+  const subject =
+    ENGLISH_TITLE.exec(text)?.[0] ?? text.replace(OTHER_HOUSE, '').replace(BUILDING_NAME, '');
   const [noun] = DWELLING.exec(subject) ?? [];
   if (noun === undefined) return undefined;
   if (HOUSE.test(noun)) return 'house';
-  return STUDIO.test(noun) ? 'studio' : 'apartment';
+  return STUDIO.test(noun) || STUDIO_SUBJECT.test(subject) ? 'studio' : 'apartment';
 }

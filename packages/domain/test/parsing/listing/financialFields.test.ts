@@ -47,6 +47,7 @@ describe('price', () => {
     ['Simuler mon prêt\n245 000 €', 245000],
     ['Travaux estimés à 40 000 €. Maison 95 000 €', 95000],
     ['1/6 230 000 € Maison et terrain. Maison seule au prix de 140 000 €', 230000],
+    ['Prix : 150 000 € + honoraires de négociation : 6 000 €, soit 156 000 €', 156000],
     ['Was £400,000, now £385,000', 385000],
     ['Loyer 560 €/mois. Prix 118 000 €', 118000],
     ['Frais de notaire réduits - 289 000 €', 289000],
@@ -70,6 +71,8 @@ describe('price', () => {
     ['Loyer et charges : 750 €', 750],
     ['Loyer 700 + 50 € de charges', 700],
     ['Loyer : 700€50', 700.5],
+    ['T2, loyer 640 €. Notre agence est couverte pour 110 000 €', 640],
+    ['Flat, £1,100 pcm. Guarantors: £39,600', 1100],
     ['Loyers 750 euros', 750],
     ['Loyer annuel : 14 400 €', 1200],
     ['À louer. Parking en option : 80 €/mois. T2 640 €/mois', 640],
@@ -96,6 +99,7 @@ describe('price', () => {
     'Flat to rent\nBest case: £900 per month',
     'Studio à louer, 300 € offerts',
     'Flat to rent, membership from £220 + VAT',
+    'Vente T2. Garantie financière, 3 rue Neuve, Lille. Plafond fixé à 110 000 €',
     'Tu me dois 150 €',
     'À louer. Honoraires : 900 €, dont 200 € pour la visite',
     'À louer dès le 01/04/2026Honoraires : 900 €',
@@ -190,6 +194,7 @@ describe('monthlyCharges', () => {
   });
 
   test.each([
+    ['Vendu loué 400 € + 20 € de charges par mois. Charges de copropriété : 600 €/an', 50],
     ['Loyer 700€ + 50€ charges', 50],
     ['Loyer 700 € + 50 € de charges soit 750 € par mois', 50],
     ['Loyer 700€ + 50€ charges (eau)', 50],
