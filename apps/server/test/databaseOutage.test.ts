@@ -63,9 +63,13 @@ test('a session gets 503, not 401, while the database refuses connections', asyn
   expect(outcomes).toEqual(['service_unavailable', 'service_unavailable']);
 });
 
-test('the health check follows the database', async () => {
+test('the health check returns 200 while the database answers', async () => {
   const { server } = await startServerWithSearch();
   expect(await fetch(`${server.url}/health`)).toMatchObject({ status: 200 });
+});
+
+test('the health check returns 503 while the database refuses connections', async () => {
+  const { server } = await startServerWithSearch();
 
   await refuseConnections(server);
 

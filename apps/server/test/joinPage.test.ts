@@ -49,10 +49,15 @@ test('omits the link of a store that is not configured', () => {
   expect(renderJoinPage('en', 'K7M2QX9P', {})).not.toMatch(/App Store|Google Play/);
 });
 
-test('explains a malformed code without repeating it', async () => {
-  const { status, html } = await getPage('<b>markup</b>');
+test('explains a malformed code', async () => {
+  const { status, html } = await getPage('K7M2');
 
   expect(status).toBe(404);
   expect(html).toContain('This link is incomplete');
+});
+
+test('does not repeat a malformed code', async () => {
+  const { html } = await getPage('<b>markup</b>');
+
   expect(html).not.toContain('markup');
 });

@@ -79,6 +79,18 @@ describe('requesting a code', () => {
     expect(response.headers.get('retry-after')).toBe('900');
   });
 
+  test('sets Retry-After to the longer delay when both limits are reached', async () => {
+    const email = generateEmail();
+    for (const hourCount of [1, 1, 21.5, 0]) {
+      await Promise.all(range(5).map(() => requestCode(server, email)));
+      clock.advanceMs(hourCount * MS_PER_HOUR);
+    }
+
+    const response = await sendCodeRequest(email);
+
+    expect(response.headers.get('retry-after')).toBe('3600');
+  });
+
   test('refuses the 21st code of a day', async () => {
     const email = generateEmail();
     for (let hourIndex = 0; hourIndex < 4; hourIndex += 1) {

@@ -8,9 +8,9 @@ import { failedRedemptions, invitations } from '../database/schema';
 import { MS_PER_HOUR, toIsoString } from '../time';
 import type { UserContext } from './CommandContext';
 import { getInvitationState, type StoredInvitation } from './invitations';
-import { assertBelowRateLimit, type RateLimit } from './limits';
 import { lockSearch, lockUser } from './locks';
 import { activateMember } from './members';
+import { assertBelowRateLimits, type RateLimit } from './rateLimits';
 import { isActiveMember } from './searchAccess';
 
 export const FAILED_REDEMPTION_LIMIT: RateLimit = { maxCount: 10, windowMs: MS_PER_HOUR };
@@ -65,7 +65,7 @@ export async function redeemInvitation(
       .select()
       .from(failedRedemptions)
       .where(eq(failedRedemptions.userId, userId));
-    assertBelowRateLimit(failures, FAILED_REDEMPTION_LIMIT, clock.getTime());
+    assertBelowRateLimits(failures, [FAILED_REDEMPTION_LIMIT], clock.getTime());
 
     try {
       return await transaction.transaction((savepoint) => joinSearch(savepoint, context, code));

@@ -21,7 +21,7 @@ import { renderSignInEmail } from '../templates/signInEmail';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, toIsoString } from '../time';
 import type { CommandContext } from './CommandContext';
 import { areSecretsEqual, computeHmac, generateCode } from './credentials';
-import { assertBelowRateLimit, type RateLimit } from './limits';
+import { assertBelowRateLimits, type RateLimit } from './rateLimits';
 import { createSession } from './sessions';
 
 const CODE_ALPHABET = '0123456789';
@@ -57,8 +57,7 @@ export async function sendSignInCode(
       .select()
       .from(signInCodes)
       .where(eq(signInCodes.emailHmac, emailHmac));
-    assertBelowRateLimit(sentCodes, DAILY_CODE_LIMIT, nowMs);
-    assertBelowRateLimit(sentCodes, HOURLY_CODE_LIMIT, nowMs);
+    assertBelowRateLimits(sentCodes, [HOURLY_CODE_LIMIT, DAILY_CODE_LIMIT], nowMs);
     await transaction
       .insert(signInCodes)
       .values({ id, emailHmac, codeHmac, locale, createdAt: toIsoString(nowMs) });
