@@ -16,13 +16,20 @@ const MINUTE_MS = 60_000;
 const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 /** Where a formula would start in a program that splits the file on another delimiter. */
 const INNER_FORMULA_START = /([,;\t\r\n][ "]*)(?=[=+\-@])/g;
-/** Text that would be read as a number or a date, losing a phone number's 0 or +. */
-const NUMERIC_TEXT = /^[\d\s+\-.,:/()]+$/;
+/** A phone number or a list item, before which a formula's apostrophe would be displayed. */
+const SIGNED_TEXT_START = /^[+-][\d\s]/;
+const AT_MOST_ONE_WORD = /^\P{L}*(?:\p{L}+\P{L}*)?$/u;
 /** Invisible, and enough to make a cell text. */
 const ZERO_WIDTH_SPACE = '\u200B';
 
+/** True for text such as "0639981234", "50%" or "8 mai 1945", which is read as a number or a date. */
+function needsTextMarker(text: string): boolean {
+  if (FORMULA_START.test(text)) return SIGNED_TEXT_START.test(text);
+  return AT_MOST_ONE_WORD.test(text) && /\d/.test(text);
+}
+
 function formatText(text: string): string {
-  const prefix = NUMERIC_TEXT.test(text) ? ZERO_WIDTH_SPACE : '';
+  const prefix = needsTextMarker(text) ? ZERO_WIDTH_SPACE : '';
   return prefix + text.replace(INNER_FORMULA_START, `$1${ZERO_WIDTH_SPACE}`);
 }
 

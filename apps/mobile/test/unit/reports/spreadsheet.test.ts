@@ -64,8 +64,22 @@ describe('serializeCsv', () => {
     expect(readBackCell(text)).toBe(text);
   });
 
-  test.each(['0639981234', '+33 6 39 98 12 34', '3/4'])('marks %s as text', (text) => {
+  test.each([
+    '0639981234',
+    '+33 6 39 98 12 34',
+    '3/4',
+    '50%',
+    '300 €',
+    '1e5',
+    '8 mai 1945',
+    'May 8',
+    '- Bright and quiet',
+  ])('marks %s as text', (text) => {
     expect(readBackCell(text)).toBe(`\u200B${text}`);
+  });
+
+  test('leaves a street address unchanged', () => {
+    expect(readBackCell('12 rue Neuve')).toBe('12 rue Neuve');
   });
 
   test.each(['=A1', '+A1', '-A1', '@SUM(A1)', '=A1\nsecond line'])(
