@@ -1,3 +1,4 @@
+export * from './appendParagraph';
 export * from './areaShortfall';
 export * from './checklistItems';
 export * from './draftProgress';
