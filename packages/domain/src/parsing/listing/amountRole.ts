@@ -1,6 +1,5 @@
 import { type CategoryPatterns, findCategory, findNearestCategory, type Mention } from './mentions';
 import { excludePrefixes, excludeSuffixes, joinPatterns, matchAny, matchWords } from './patterns';
-import { DWELLING } from './vocabulary';
 
 /** What an amount pays for. A `netPrice` excludes the agency's fees. */
 export type AmountRole = 'price' | 'netPrice' | 'rent' | 'charges' | 'other' | 'unlabelled';
@@ -51,7 +50,7 @@ const OTHER_PRICE_LABEL = matchWords(
   /(?:prix|loyer|price) ?(?:au|du|par|per|\/) ?(?:m2|metre|sq\w{0,4})/,
   /(?:prix|loyer) (?:moyen|median|bas|haut|initial|actuel|estime|potentiel|de reference)/,
   /ancien prix|baisse de(?: prix de)?(?= $)|complement de loyer|(?:average|sold|original) price/,
-  /was|reduced (?:by|from)|sold|an offer of/,
+  /was|reduced (?:by|from)|sold|an offer of|average|(?:en )?moyenne/,
 );
 /** What a buyer would receive from a tenant: "actuellement loue", "currently achieving". */
 const RENTAL_INCOME_LABEL = matchWords(
@@ -99,19 +98,12 @@ const OPTIONAL_EXTRA = matchAny(
 );
 /** The start of a label that belongs to the previous amount: "50 € de charges, soit ". */
 const PREVIOUS_AMOUNT_SUFFIX = /^ (?:de )?(?:provisions? (?:sur|pour|de) )?charges?,? (?:soit|=)/;
+/** "charges = 750 € cc": the rent with its charges. */
+const TOTAL_RENT_SUFFIX = /^ ?(?:t?cc|(?:toutes )?charges comprises)\b/;
 /** "charges (eau, assurance) : ": what the charges cover. */
 const CHARGES_DETAILS = /(\bcharges[a-z ]{0,25})\([^)]{1,120}\)/;
 /** "entre 900 € et 1 300 €": both ends of an estimate. */
 const RANGE_START = /\b(?:entre|between)\s(?:[^a-z]{1,14}(?:euros?|eur)?\s?(?:et|and)\s)?$/;
-
-/** "local average: ": a field whose name says nothing of a price. */
-const OTHER_FIELD = joinPatterns(
-  /\n\W{0,3}/,
-  excludeSuffixes(
-    joinPatterns(/.{0,30}/, matchAny(DWELLING, /tarif|total|montant|soit|vente|location/)),
-  ),
-  /[a-z][a-z' ]{2,30}: $/,
-);
 
 /** An agency's legal notice, which names its guarantor and the sums guaranteed. */
 const LEGAL_NOTICE = matchWords('garantie financiere|caisse de garantie|galian|socaf|cegc|qbe');
@@ -121,9 +113,9 @@ export function findAmountRole(mention: Mention, isRecurring: boolean): AmountRo
   if (OPTIONAL_EXTRA.test(label) || RANGE_START.test(textBefore)) return 'other';
   const ownLabel = label.replace(PREVIOUS_AMOUNT_SUFFIX, '').replace(CHARGES_DETAILS, '$1');
   const costLabel = isRecurring ? ownLabel : ownLabel.replace(SALES_PHRASE, '');
-  return (
-    findCategory(textAfter, ROLES_BY_SUFFIX) ??
-    findNearestCategory(costLabel, ROLES_BY_LABEL) ??
-    (OTHER_FIELD.test(textBefore) || LEGAL_NOTICE.test(textBefore) ? 'other' : 'unlabelled')
-  );
+  const role =
+    findCategory(textAfter, ROLES_BY_SUFFIX) ?? findNearestCategory(costLabel, ROLES_BY_LABEL);
+  if (role === 'charges' && TOTAL_RENT_SUFFIX.test(textAfter)) return 'rent';
+  if (role !== undefined) return role;
+  return LEGAL_NOTICE.test(textBefore) ? 'other' : 'unlabelled';
 }

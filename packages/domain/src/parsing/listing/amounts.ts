@@ -52,9 +52,9 @@ const AMOUNT = matchAny(
     /(?:\.-)?/,
   ),
   joinPatterns(
-    /\b(?=\d\d)(?<=\b(?:prix|prix de vente|price|loyer|charges)(?: ?:)?\s)/,
+    /\b(?=\d\d)(?<=\b(?:prix|prix de vente|price|loyer|charges)(?: ?:)?\s|\+ (?=\d{2,3} de ))/,
     captureGroup('digitsWithoutSign', DIGITS),
-    /(?=$|\n| ?\+| (?:cc|hc|fai)\b)/,
+    /(?=$|\n| ?\+| (?:cc|hc|fai|dont|de (?:charges|provisions?))\b)/,
   ),
 );
 

@@ -26,7 +26,7 @@ const UNKNOWN_PART = joinPatterns(
   /(?:[a-z-]{1,15} ){1,2}(?:de|d'environ) $/,
 );
 /** "with a large ": the area that follows qualifies a part, as in "with a 300 sq ft garden". */
-const ENGLISH_PART_PREFIX = /\b(?:with|and|plus) an? (?:[a-z-]{1,12} )?$/;
+const ENGLISH_PART_PREFIX = /\b(?:with|plus) an? (?:[a-z-]{1,12} )?$/;
 const LIVING_AREA = matchWords(
   'habitables?|hab|carrez|boutin|(?:living|floor|internal) (?:area|space)|accommodation',
 );

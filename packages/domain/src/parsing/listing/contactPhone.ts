@@ -5,6 +5,8 @@ import { captureGroup, joinPatterns, matchAny, matchWords } from './patterns';
 const FRENCH_PHONE = /(?:(?:\+|00)33[ .]?(?:\(0\) ?)?|0)[1-9](?:[ .-]?\d\d){4}/;
 /** "020 7946 0123", "07700 900123" */
 const BRITISH_PHONE = /(?:\+44 ?(?:\(0\) ?)?|0)[1-9]\d(?: ?\d){8}/;
+/** "087 1234567", "+353 87 123 4567" */
+const IRISH_MOBILE_PHONE = /(?:\+353 ?|0)8\d ?\d{3} ?\d{4}/;
 /** "+32 470 12 34 56", "021 123 45 67", "0470/12.34.56" */
 const BELGIAN_OR_SWISS_PHONE =
   /\+(?:32|41)(?: ?\(0\))?(?:[ .]?\d){8,9}|0\d{1,3}[ /]\d{2,3}[ .]\d\d[ .]\d\d(?! \d)/;
@@ -15,7 +17,13 @@ const PHONE = joinPatterns(
   /(?=[\d+(])(?<![\w/]|\w-|\d\.)/,
   captureGroup(
     'phone',
-    matchAny(FRENCH_PHONE, BRITISH_PHONE, BELGIAN_OR_SWISS_PHONE, NORTH_AMERICAN_PHONE),
+    matchAny(
+      FRENCH_PHONE,
+      BRITISH_PHONE,
+      IRISH_MOBILE_PHONE,
+      BELGIAN_OR_SWISS_PHONE,
+      NORTH_AMERICAN_PHONE,
+    ),
   ),
   /(?!\w|[.:-]\d)/,
 );

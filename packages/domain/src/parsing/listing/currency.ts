@@ -24,9 +24,10 @@ const DOLLARS_BY_REGION: CategoryPatterns<string> = [
   ['AUD', matchAny(/\bau?\$/, matchWords(/aud|(?:nsw|vic|qld) \d{4}/))],
 ];
 
-/** Returns the ISO 4217 code of `price`. The rest of `text` tells which dollar "$" is. */
-export function findCurrency(text: string, price: Amount): string | undefined {
-  const { leadingSign, trailingSign } = price.groups;
+/** Returns the ISO 4217 code of the first of `amounts` with a sign. `text` tells which "$" it is. */
+export function findCurrency(text: string, amounts: Amount[]): string | undefined {
+  const amount = amounts.find(({ groups }) => groups.digitsWithoutSign === undefined);
+  const { leadingSign, trailingSign } = amount?.groups ?? {};
   // Only Canadian French writes the dollar sign after the number.
   if (trailingSign === '$') return 'CAD';
   const regionalDollar = leadingSign === '$' ? findCategory(text, DOLLARS_BY_REGION) : undefined;

@@ -55,7 +55,7 @@ function findFinancialFields(text: string): ParsedListing {
   return {
     listingType,
     price: price?.period ? convertToMonthly(price.value, price.period) : price?.value,
-    currency: price && findCurrency(text, price),
+    currency: price && findCurrency(text, [price, ...amounts]),
     monthlyCharges: findMonthlyCharges(amounts, listingType),
   };
 }

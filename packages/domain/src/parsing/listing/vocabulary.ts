@@ -72,8 +72,14 @@ const OTHER_HOUSE = joinPatterns(
 /** "albion house, 12 mill road": the name of a building. */
 const BUILDING_NAME = /\bhouse(?=,? \d{1,4} [a-z ]{3,25} (?:road|street|lane|avenue))/;
 /** "appartement de type studio", "ce joli studio": the apartment is a studio. */
-const STUDIO_SUBJECT =
-  /\b(?:appartement\W{1,3}(?:de type )?|(?:ce|this) (?:[a-z]{1,12} )?)studio\b/;
+const STUDIO_SUBJECT = joinPatterns(
+  matchAny(
+    /appartement\W{1,3}(?:de type )?/,
+    /\b(?:ce|this) (?:[a-z]{1,12} )?/,
+    /vous propos(?:e|ons) (?:a la (?:location|vente)[a-z' ]{0,20}, )?un /,
+  ),
+  STUDIO,
+);
 
 type DwellingType = 'house' | 'studio' | 'apartment';
 

@@ -88,6 +88,7 @@ describe('rooms', () => {
     ['Appartement - Studio - 24 m²', 1],
     ['Appartement à Nice. Ce joli studio est libre', 1],
     ['Albion House, 12 Mill Road\nBright studio', 1],
+    ['Appartement à louer. Nous vous proposons un studio', 1],
     ['Maison T10', 10],
     ['Appartement de type 4', 4],
     ['Pièces\n4\nChambres\n2', 4],
@@ -101,6 +102,7 @@ describe('rooms', () => {
 
   test.each([
     'Une pièce de vie et 2 pièces d’eau',
+    'Grand appartement avec un studio attenant',
     'Maison avec studio',
     'Maison avec un appartement T2',
     'Bathroom with a three piece suite',

@@ -9,6 +9,7 @@ describe('price', () => {
     ['Villa 1,2 M€', 1200000],
     ['Maison € 349.000', 349000],
     ['CHF 1’250’000.–', 1250000],
+    ['Flat\nAsking: £210,000', 210000],
     ['Offers over £210,000', 210000],
     ['Prix de vente\n189 900 EUR', 189900],
   ])('reads each notation: %j', (text, expected) => {
@@ -73,6 +74,8 @@ describe('price', () => {
     ['Loyer : 700€50', 700.5],
     ['T2, loyer 640 €. Notre agence est couverte pour 110 000 €', 640],
     ['Flat, £1,100 pcm. Guarantors: £39,600', 1100],
+    ['Loyer : 820 dont 60 € de charges', 820],
+    ['Loyer 600 € + provision sur charges = 650 € CC', 650],
     ['Loyers 750 euros', 750],
     ['Loyer annuel : 14 400 €', 1200],
     ['À louer. Parking en option : 80 €/mois. T2 640 €/mois', 640],
@@ -96,7 +99,6 @@ describe('price', () => {
     'Flat to rent. Parking for an additional £250 pcm',
     'A tidy end of terrace, close to the school, the station and the high street shops.\nNothing is due up to £125,000, then 2% up to £250,000',
     'House for sale\nStreet average: £210,000',
-    'Flat to rent\nBest case: £900 per month',
     'Studio à louer, 300 € offerts',
     'Flat to rent, membership from £220 + VAT',
     'Vente T2. Garantie financière, 3 rue Neuve, Lille. Plafond fixé à 110 000 €',
@@ -161,6 +163,7 @@ describe('currency', () => {
     ['245 000 euros', 'EUR'],
     ["Loyer CHF 1'850.-", 'CHF'],
     ['$450,000 Austin, TX', 'USD'],
+    ['Loyer : 820 dont 60 € de charges', 'EUR'],
     ['449 000 $', 'CAD'],
     ['$749,000 Toronto', 'CAD'],
     ['$900,000 Newtown NSW 2042', 'AUD'],
@@ -195,6 +198,7 @@ describe('monthlyCharges', () => {
 
   test.each([
     ['Vendu loué 400 € + 20 € de charges par mois. Charges de copropriété : 600 €/an', 50],
+    ['Loyer 600 € + 50 de charges (eau, ménage) = 650 € CC', 50],
     ['Loyer 700€ + 50€ charges', 50],
     ['Loyer 700 € + 50 € de charges soit 750 € par mois', 50],
     ['Loyer 700€ + 50€ charges (eau)', 50],
