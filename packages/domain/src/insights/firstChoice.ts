@@ -3,6 +3,7 @@ import { compareByLatestDate, type RankedVisit } from '../scoring/ranking';
 import { listLeadingVisits } from './leadingVisits';
 import type { MemberInputs } from './memberInputs';
 import { isScoreHigher } from './scoreTolerance';
+import { isRankedAfterChange } from './visitSums';
 import { findProfileWeightChange } from './weightChange';
 
 export interface FirstChoice {
@@ -32,6 +33,8 @@ export function assessFirstChoice(
     criterionIds,
     topRankedVisitId: top.visit.id,
     otherVisitIds: otherVisits.map(({ id }) => id),
+    // No sentence may call a provisional score the best.
+    canComeFirst: isRankedAfterChange,
   });
   const newTopVisit = otherVisits.find(({ id }) => id === result?.change.visitId);
 

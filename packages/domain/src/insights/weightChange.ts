@@ -3,13 +3,13 @@ import { range, sortBy, uniq } from 'es-toolkit';
 import type { WeightsByCriterionId } from '../entities/criterion';
 import type { RatingsByVisitId } from '../entities/rating';
 import { MAX_WEIGHT } from '../limits';
+import { isVisitDominated } from './dominance';
 import { getWeight, type ScoreInputs } from './memberInputs';
 import { isScoreHigher } from './scoreTolerance';
 import {
   computeChangedScore,
   computeScoreUpperBound,
   createVisitSumsCalculator,
-  isRankedAfterChange,
   type VisitSums,
   type WeightDelta,
 } from './visitSums';
@@ -21,12 +21,17 @@ export interface WeightChange {
   visitId: string;
 }
 
+type ChallengerPredicate = (sums: VisitSums, weightDelta: WeightDelta) => boolean;
+
 interface WeightChangeQuery<Member extends ScoreInputs> {
   members: readonly Member[];
+  /** Every criterion of the search. */
   criterionIds: readonly string[];
   topRankedVisitId: string;
   /** The other visits that may come first, in the order that breaks a tie between them. */
   otherVisitIds: readonly string[];
+  /** The caller's condition on a visit that the change gives the higher score. */
+  canComeFirst: ChallengerPredicate;
 }
 
 function listWeightDeltas(member: ScoreInputs, criterionIds: readonly string[]): WeightDelta[] {
@@ -53,6 +58,7 @@ function findNewTopVisitId(
   topSums: VisitSums,
   contenders: readonly VisitSums[],
   weightDelta: WeightDelta,
+  canComeFirst: ChallengerPredicate,
 ): string | null {
   let highestScore = computeChangedScore(topSums, weightDelta);
   if (highestScore === null) return null;
@@ -61,7 +67,7 @@ function findNewTopVisitId(
   for (const sums of contenders) {
     const score = computeChangedScore(sums, weightDelta);
     if (score === null || !isScoreHigher(score, highestScore)) continue;
-    if (isRankedAfterChange(sums, weightDelta)) {
+    if (canComeFirst(sums, weightDelta)) {
       highestScore = score;
       newTopVisitId = sums.visitId;
     }
@@ -71,28 +77,32 @@ function findNewTopVisitId(
 
 /**
  * Returns the smallest change of one weight of one member that gives another visit a strictly
- * higher score than the top-ranked visit's, or null when there is none. After the change the
- * top-ranked visit must still have a score, and the other's must not be provisional. Among equally
- * small changes, the order of `members` decides, then that of `criterionIds`.
+ * higher score than the top-ranked visit's, or null when there is none. Both scores must exist
+ * after the change. Among equally small changes, the order of `members` decides, then that of
+ * `criterionIds`.
  */
 export function findProfileWeightChange<Member extends ScoreInputs>({
   members,
   criterionIds,
   topRankedVisitId,
   otherVisitIds,
+  canComeFirst,
 }: WeightChangeQuery<Member>): { member: Member; change: WeightChange } | null {
+  const challengerIds = otherVisitIds.filter(
+    (visitId) => !isVisitDominated(members, criterionIds, visitId, topRankedVisitId),
+  );
   const computeSums = createVisitSumsCalculator(members);
   const candidates = members.flatMap((member) => {
     const deltas = listWeightDeltas(member, criterionIds);
     const topSums = computeSums(member, topRankedVisitId);
-    const otherSums = otherVisitIds.map((visitId) => computeSums(member, visitId));
+    const otherSums = challengerIds.map((visitId) => computeSums(member, visitId));
     const contenders = listContenders(topSums, otherSums, deltas);
     return deltas.map((weightDelta) => ({ member, topSums, contenders, weightDelta }));
   });
 
   const smallestFirst = sortBy(candidates, [({ weightDelta }) => Math.abs(weightDelta.delta)]);
   for (const { member, topSums, contenders, weightDelta } of smallestFirst) {
-    const visitId = findNewTopVisitId(topSums, contenders, weightDelta);
+    const visitId = findNewTopVisitId(topSums, contenders, weightDelta, canComeFirst);
     if (visitId === null) continue;
     const { criterionId, delta } = weightDelta;
     const weight = getWeight(member, criterionId) + delta;
@@ -101,7 +111,7 @@ export function findProfileWeightChange<Member extends ScoreInputs>({
   return null;
 }
 
-/** `findProfileWeightChange` for one member, over every visit of `ratingsByVisitId`. */
+/** `findProfileWeightChange` for one member, over every visit, provisional ones included. */
 export function findMinimalWeightChange(
   weights: WeightsByCriterionId,
   ratingsByVisitId: RatingsByVisitId,
@@ -112,6 +122,7 @@ export function findMinimalWeightChange(
     criterionIds: uniq([weights, ...Object.values(ratingsByVisitId)].flatMap(Object.keys)),
     topRankedVisitId,
     otherVisitIds: Object.keys(ratingsByVisitId).filter((visitId) => visitId !== topRankedVisitId),
+    canComeFirst: () => true,
   });
   return result?.change ?? null;
 }

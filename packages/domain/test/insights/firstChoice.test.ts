@@ -74,6 +74,16 @@ test.each(['rejected', 'unavailable'] as const)(
   },
 );
 
+test('waits for the weight at which a provisional visit gets a rank', () => {
+  // b scores 100 throughout, but has half of the weight rated only from shops at 4.
+  const member = buildMember(
+    { light: 2, quiet: 2, shops: 1 },
+    { a: { light: 4, quiet: 4, shops: 4 }, b: { shops: 5 }, c: { light: 1, quiet: 1 } },
+  );
+
+  expect(assessMembers([member])?.weightChange).toMatchObject({ criterionId: 'shops', weight: 4 });
+});
+
 test('names the latest of two visits that would tie for first', () => {
   const member = buildMember(
     { light: 3, shops: 1 },

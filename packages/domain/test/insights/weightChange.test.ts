@@ -1,7 +1,37 @@
+import { range } from 'es-toolkit';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { findMinimalWeightChange, findProfileWeightChange } from '../../src';
-import { buildMember } from './profileFactories';
+import {
+  computeUnroundedScore,
+  findMinimalWeightChange,
+  findProfileWeightChange,
+  type MemberInputs,
+  type WeightChange,
+} from '../../src';
+import {
+  buildMember,
+  CRITERION_IDS,
+  membersArbitrary,
+  PROPERTY_PARAMETERS,
+  VISIT_IDS,
+} from './profileFactories';
+
+/** Brute force: returns every smallest change that gives a visit a higher score than `a`. */
+function listMinimalChanges({ weights, ratingsByVisitId }: MemberInputs) {
+  const measureChange = ({ criterionId, weight }: WeightChange) =>
+    Math.abs(weight - weights[criterionId]!);
+  const changes = CRITERION_IDS.flatMap((criterionId) =>
+    range(6).flatMap((weight) => VISIT_IDS.map((visitId) => ({ criterionId, weight, visitId }))),
+  ).filter((change) => {
+    const changedWeights = { ...weights, [change.criterionId]: change.weight };
+    const topScore = computeUnroundedScore(changedWeights, ratingsByVisitId.a!);
+    const score = computeUnroundedScore(changedWeights, ratingsByVisitId[change.visitId]!);
+    return measureChange(change) > 0 && topScore !== null && score !== null && score > topScore;
+  });
+  const minimalSize = Math.min(...changes.map(measureChange));
+  return changes.filter((change) => measureChange(change) === minimalSize);
+}
 
 describe('findMinimalWeightChange', () => {
   test('passes over a change that only ties', () => {
@@ -45,13 +75,26 @@ describe('findMinimalWeightChange', () => {
     expect(findMinimalWeightChange({ light: 1, shops: 0 }, ratings, 'a')?.visitId).toBe('c');
   });
 
-  test('waits for the weight at which a provisional visit gets a rank', () => {
-    // b scores 100 throughout, but has half of the weight rated only from shops at 4.
-    const ratings = { a: { light: 4, quiet: 4, shops: 4 }, b: { shops: 5 } };
+  test('counts a visit whose score is provisional', () => {
+    // b scores 80 throughout. With shops at 2, a falls from 83.3 to 71.4.
+    const ratings = { a: { light: 5, shops: 0 }, b: { shops: 4 } };
 
-    const change = findMinimalWeightChange({ light: 2, quiet: 2, shops: 1 }, ratings, 'a');
+    const change = findMinimalWeightChange({ light: 5, shops: 1 }, ratings, 'a');
 
-    expect(change).toEqual({ criterionId: 'shops', weight: 4, visitId: 'b' });
+    expect(change).toEqual({ criterionId: 'shops', weight: 2, visitId: 'b' });
+  });
+
+  test('returns one of the changes that brute force finds, or null without one', async () => {
+    await fc.assert(
+      fc.property(membersArbitrary, ([member]) => {
+        const expectedChanges = listMinimalChanges(member!);
+
+        const change = findMinimalWeightChange(member!.weights, member!.ratingsByVisitId, 'a');
+
+        expect(expectedChanges.length > 0 ? expectedChanges : [null]).toContainEqual(change);
+      }),
+      PROPERTY_PARAMETERS,
+    );
   });
 
   test('does not count a change that leaves the top-ranked visit without a score', () => {
@@ -87,9 +130,11 @@ describe('findProfileWeightChange', () => {
 
     const result = findProfileWeightChange({
       members,
-      criterionIds: ['quiet'],
+      criterionIds: CRITERION_IDS,
       topRankedVisitId: 'a',
       otherVisitIds: ['b'],
+      // Nobody rated quiet, so its weight changes no score.
+      canComeFirst: (_sums, { criterionId }) => criterionId === 'quiet',
     });
 
     expect(result).toBeNull();
