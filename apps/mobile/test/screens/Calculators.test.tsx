@@ -173,6 +173,15 @@ describe('yield', () => {
 });
 
 describe('fees', () => {
+  test('shows a total that is the sum of the displayed items', async () => {
+    await openTool('Fees');
+
+    await fillFields({ 'Purchase price': '200020' });
+
+    // 12,638.26 + 200.02 + 2,394.49 + 1,200.00; the unrounded items make 16,432.78.
+    expect(screen.getByText('€16,432.77')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Existing home', '€16,431'],
     ['4.5%', '€15,408'],

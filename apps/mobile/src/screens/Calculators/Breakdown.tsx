@@ -1,3 +1,4 @@
+import { round, sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,11 +13,13 @@ interface BreakdownItem {
 
 interface BreakdownProps {
   items: readonly BreakdownItem[];
-  totals: readonly BreakdownItem[];
+  /** Receives the sum of `items` as they are displayed, so that the rows add up to the cent. */
+  getTotals: (itemSum: number) => BreakdownItem[];
   currency: string;
 }
 
-export function Breakdown({ items, totals, currency }: BreakdownProps): ReactNode {
+export function Breakdown({ items, getTotals, currency }: BreakdownProps): ReactNode {
+  const totals = getTotals(sumBy(items, ({ amount }) => round(amount, 2)));
   return (
     <Card style={styles.card}>
       {items.map((item) => (
@@ -44,7 +47,7 @@ function BreakdownRow({
         {label}
       </Text>
       <Text weight={weight} isTabular>
-        {formatMoneyWithCents(amount, currency)}
+        {formatMoneyWithCents(round(amount, 2), currency)}
       </Text>
     </Row>
   );

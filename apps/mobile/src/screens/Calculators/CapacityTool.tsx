@@ -33,7 +33,7 @@ export function CapacityTool({ form, input, currency }: Calculators['capacity'])
           icon={TriangleAlert}
           tone="warning"
           title={t`Your debts already use up 35% of your income`}
-          description={t`Paying off a loan would make room for a new one.`}
+          description={t`Paying off a loan could make room for a new one.`}
         />
       )}
       <LoanTermsFields form={form} />

@@ -75,9 +75,9 @@ function FeesBreakdown({
         { label: t`Notary’s fee, with VAT`, amount: costs.notaryFee },
         { label: t`Expenses and formalities`, amount: costs.disbursements },
       ]}
-      totals={[
-        { label: t`Total fees`, amount: costs.totalCost },
-        { label: t`Price with fees`, amount: purchase.price + costs.totalCost },
+      getTotals={(feeSum) => [
+        { label: t`Total fees`, amount: feeSum },
+        { label: t`Price with fees`, amount: purchase.price + feeSum },
       ]}
       currency={currency}
     />

@@ -52,9 +52,7 @@ function LoanDetails({ loan, currency }: { loan: InsuredLoan; currency: string }
           { label: t`Total interest`, amount: totalInterest },
           ...insuranceItems,
         ]}
-        totals={[
-          { label: t`Total repaid`, amount: loan.principal + totalInterest + totalInsurance },
-        ]}
+        getTotals={(amount) => [{ label: t`Total repaid`, amount }]}
         currency={currency}
       />
       <YearlyTable schedule={schedule} currency={currency} />
