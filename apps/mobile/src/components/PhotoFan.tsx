@@ -11,21 +11,25 @@ export function PhotoFan(): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={[styles.frame, styles.side, styles.left]}>
-        <Illustration name="facade" style={styles.image} />
-      </View>
-      <View style={[styles.frame, styles.side, styles.right]}>
-        <Illustration name="house" style={styles.image} />
-      </View>
-      <View style={[styles.frame, styles.center]}>
-        <Illustration name="livingRoomGreen" style={styles.image} />
+      <View style={styles.canvas}>
+        <View style={[styles.frame, styles.side, styles.left]}>
+          <Illustration name="facade" style={styles.image} />
+        </View>
+        <View style={[styles.frame, styles.side, styles.right]}>
+          <Illustration name="house" style={styles.image} />
+        </View>
+        <View style={[styles.frame, styles.center]}>
+          <Illustration name="livingRoomGreen" style={styles.image} />
+        </View>
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { width: 330, maxWidth: '100%', aspectRatio: 1.55 },
+  // Two views, because Yoga applies aspectRatio before maxWidth.
+  container: { width: 330, maxWidth: '100%' },
+  canvas: { width: '100%', aspectRatio: 1.55 },
   frame: {
     position: 'absolute',
     padding: FRAME_WIDTH,

@@ -6,6 +6,9 @@ import type { Option } from './Option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The largest text size at which four labels fit across a 390 pt screen. */
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 // iOS derives no trait from the tab roles. `tabbar` makes VoiceOver read tabs, and crashes Android.
 const TAB_LIST_PROPS: ViewProps =
   Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
@@ -43,6 +46,7 @@ export function SectionTabs<Value extends string>({
             style={[styles.tab, isSelected && styles.selected]}
           >
             <Text
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               weight={isSelected ? 'semibold' : 'medium'}
               color={isSelected ? 'text' : 'textSecondary'}
             >

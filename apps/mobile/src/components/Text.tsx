@@ -8,6 +8,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   largeTitle: 1.3,
   title: 1.5,
+  heading: 1.6,
 };
 export const DEFAULT_MAX_FONT_SCALE = 2;
 
