@@ -33,6 +33,7 @@ CREATE TABLE `drafts` (
 	`recoveredFrom` text,
 	`values` text NOT NULL,
 	`baseValues` text NOT NULL,
+	`listingValues` text NOT NULL,
 	`changedStars` text NOT NULL,
 	`addedPhotos` text NOT NULL,
 	`removedPhotoIds` text NOT NULL,
