@@ -42,6 +42,8 @@ export interface VisitDraft {
   values: VisitFormValues;
   /** The values when the editor was first opened; an edit submits only the fields that differ. */
   baseValues: VisitFormValues;
+  /** The values that were filled in from a copied listing. */
+  listingValues: Partial<VisitFormValues>;
   /** Only the ratings that were changed in the editor. */
   changedStars: RatingsByCriterionId;
   addedPhotos: ImportedPhoto[];

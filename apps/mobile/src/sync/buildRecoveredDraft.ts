@@ -56,6 +56,7 @@ export function buildRecoveredDraft(context: SyncContext, visit: Visit): VisitDr
     recoveredFrom: pick(visit, ['checklist']),
     values: draft ? rebaseVisitFormEdit(draft, savedValues).values : savedValues,
     baseValues: formatVisitFormValues(pick(visit, ['listingType', 'visitedAt']), formatNumber),
+    listingValues: {},
     changedStars: { ...ownRatings?.stars, ...draft?.changedStars },
     addedPhotos: [
       ...listUnsentPhotos(database, scope).filter(({ id }) => !draft?.removedPhotoIds.includes(id)),

@@ -10,6 +10,7 @@ export function buildDraft(overrides: Partial<VisitDraft> = {}): VisitDraft {
     recoveredFrom: null,
     values: buildVisitFormValues(),
     baseValues: buildVisitFormValues(),
+    listingValues: {},
     changedStars: {},
     addedPhotos: [],
     removedPhotoIds: [],

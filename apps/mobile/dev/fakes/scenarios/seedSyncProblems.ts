@@ -63,6 +63,7 @@ function seedRemovedVisit({ database, selectText, getDateTime }: ProblemContext)
         rooms: '3',
       },
       baseValues,
+      listingValues: {},
       changedStars: { brightness: 4 },
       addedPhotos: [],
       removedPhotoIds: [],

@@ -152,6 +152,7 @@ export const drafts = sqliteTable(
     recoveredFrom: text({ mode: 'json' }).$type<VisitDraft['recoveredFrom']>(),
     values: text({ mode: 'json' }).$type<VisitFormValues>().notNull(),
     baseValues: text({ mode: 'json' }).$type<VisitFormValues>().notNull(),
+    listingValues: text({ mode: 'json' }).$type<Partial<VisitFormValues>>().notNull(),
     changedStars: text({ mode: 'json' }).$type<RatingsByCriterionId>().notNull(),
     addedPhotos: text({ mode: 'json' }).$type<ImportedPhoto[]>().notNull(),
     removedPhotoIds: text({ mode: 'json' }).$type<string[]>().notNull(),

@@ -33,6 +33,7 @@ export class EditorSession {
       visitId: computed,
       isNewVisit: computed,
       isRecovered: computed,
+      listingValues: computed,
       hasChanges: computed,
       ratings: computed({ equals: compareShallow }),
       photos: computed({ equals: compareShallow }),
@@ -58,6 +59,10 @@ export class EditorSession {
 
   get values(): VisitFormValues {
     return this.workingCopy.values;
+  }
+
+  get listingValues(): Partial<VisitFormValues> {
+    return this.workingCopy.listingValues;
   }
 
   get ratings(): RatingsByCriterionId {
@@ -101,6 +106,10 @@ export class EditorSession {
 
   setValues(values: VisitFormValues): void {
     this.updateDraft({ values });
+  }
+
+  addListingValues(values: Partial<VisitFormValues>): void {
+    this.updateDraft({ listingValues: { ...this.listingValues, ...values } });
   }
 
   readonly rateCriterion = (criterionId: string, stars: number | null): void => {

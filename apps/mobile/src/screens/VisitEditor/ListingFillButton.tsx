@@ -14,21 +14,16 @@ import { useServices } from '../../hooks/useServices';
 import { useFormatters } from '../../i18n/formatters';
 import { describeListingFill, type ListingFillMessage } from './describeListingFill';
 import type { EditorSession } from './EditorSession';
-import type { FieldGroupProps, ListingValues } from './VisitForm';
+import type { VisitForm } from './VisitForm';
 
 type FieldName = keyof VisitFormValues;
 
-interface ListingFillButtonProps extends FieldGroupProps {
+interface ListingFillButtonProps {
   session: EditorSession;
-  onFill: (listingValues: ListingValues) => void;
+  form: VisitForm;
 }
 
-export function ListingFillButton({
-  session,
-  form,
-  listingValues,
-  onFill,
-}: ListingFillButtonProps): ReactNode {
+export function ListingFillButton({ session, form }: ListingFillButtonProps): ReactNode {
   const { t, i18n } = useLingui();
   const { clipboard } = useServices();
   const { formatEditableNumber } = useFormatters();
@@ -36,7 +31,7 @@ export function ListingFillButton({
 
   function canFillField(name: FieldName): boolean {
     const value = form.getFieldValue(name);
-    if (value === '' || value === null || value === listingValues[name]) return true;
+    if (value === '' || value === null || value === session.listingValues[name]) return true;
     return session.hasDefaultValue(name) && !form.getFieldMeta(name)?.isDirty;
   }
 
@@ -49,7 +44,7 @@ export function ListingFillButton({
       formatEditableNumber,
     );
     for (const name of names) form.setFieldValue(name, values[name]);
-    onFill({ ...listingValues, ...pick(values, names) });
+    session.addListingValues(pick(values, names));
 
     const newMessage = describeListingFill(i18n, fill);
     setMessage(newMessage);

@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row, Screen, useSchemaForm, useToast, type ViewInstance } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { SPACING } from '../../theme';
-import { useDiscardGuard } from '../SearchEditor/useDiscardGuard';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { CloseEditorSheet } from './CloseEditorSheet';
 import { DateTimeFields } from './DateTimeFields';
@@ -22,7 +22,6 @@ import { MoreDetails } from './MoreDetails';
 import { NoteFields } from './NoteFields';
 import { PhotoStrip } from './PhotoStrip';
 import { RateButton, RatingSection } from './RatingSection';
-import type { ListingValues } from './VisitForm';
 
 export const VisitEditor = observer(function VisitEditor({
   session,
@@ -37,7 +36,7 @@ export const VisitEditor = observer(function VisitEditor({
   const ratingSectionRef = useRef<ViewInstance>(null);
   const [schema] = useState(() => createVisitFormSchema(clock.getTime()));
   const [defaultValues] = useState(() => untracked(() => session.values));
-  const [listingValues, setListingValues] = useState<ListingValues>({});
+  const { listingValues } = session;
   const guard = useDiscardGuard(session.hasChanges);
   const { id: searchId, goal, currency } = session.search.record;
 
@@ -84,12 +83,7 @@ export const VisitEditor = observer(function VisitEditor({
       />
       <EditorNotices session={session} />
       <PhotoStrip session={session} form={form} />
-      <ListingFillButton
-        session={session}
-        form={form}
-        listingValues={listingValues}
-        onFill={setListingValues}
-      />
+      <ListingFillButton session={session} form={form} />
       <FactFields form={form} listingValues={listingValues} currency={currency} />
       <DateTimeFields form={form} />
       <NoteFields form={form} listingValues={listingValues} />

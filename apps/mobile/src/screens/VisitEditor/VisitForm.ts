@@ -5,7 +5,7 @@ import type { SchemaForm } from '../../components';
 export type VisitForm = SchemaForm<VisitFormValues>;
 
 /** The values that were filled in from a copied listing. */
-export type ListingValues = Partial<VisitFormValues>;
+type ListingValues = Partial<VisitFormValues>;
 
 export interface FieldGroupProps {
   form: VisitForm;

@@ -44,6 +44,7 @@ export function useEditorSessionFactory(): (
       recoveredFrom: null,
       values,
       baseValues: values,
+      listingValues: {},
       changedStars: {},
       addedPhotos: [],
       removedPhotoIds: [],
