@@ -18,7 +18,7 @@ import { describeVisitFacts, type VisitFact } from './describeVisitFacts';
 import { getExportedName } from './getExportedName';
 import type { ReportPhotos } from './loadReportPhotos';
 import { REPORT_PARTIALS, REPORT_TEMPLATE } from './reportTemplate';
-import { describeScoreCoverage } from './visitContents';
+import { describeScoreCoverage } from './describeScoreCoverage';
 
 const MEMBERS_PER_TABLE = 4;
 const PHOTOS_PER_ROW = 2;

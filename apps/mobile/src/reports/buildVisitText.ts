@@ -8,7 +8,7 @@ import type { MemberProfile } from '../stores/ScoreProfile';
 import type { SearchStore } from '../stores/SearchStore';
 import { describeVisitFacts, type VisitFact } from './describeVisitFacts';
 import { getExportedName } from './getExportedName';
-import { describeScoreCoverage } from './visitContents';
+import { describeScoreCoverage } from './describeScoreCoverage';
 
 function describeScore(
   search: SearchStore,

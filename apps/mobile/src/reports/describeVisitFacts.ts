@@ -1,5 +1,5 @@
 import type { I18n } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
+import { msg, plural } from '@lingui/core/macro';
 import {
   computePricePerM2,
   computeVisitTotalCost,
@@ -40,8 +40,14 @@ function describeLayout({ areaM2, rooms, bedrooms, floor }: Visit, i18n: I18n): 
   const { formatArea, formatNumber, formatFloor } = getFormatters(i18n.locale);
   return compact([
     { label: i18n._(msg`Area`), value: formatArea(areaM2) },
-    { label: i18n._(msg`Rooms`), value: formatNumber(rooms) },
-    bedrooms !== null && { label: i18n._(msg`Bedrooms`), value: formatNumber(bedrooms) },
+    {
+      label: i18n._(msg`${plural(rooms, { one: 'Room', other: 'Rooms' })}`),
+      value: formatNumber(rooms),
+    },
+    bedrooms !== null && {
+      label: i18n._(msg`${plural(bedrooms, { one: 'Bedroom', other: 'Bedrooms' })}`),
+      value: formatNumber(bedrooms),
+    },
     { label: i18n._(msg`Floor`), value: formatFloor(floor) },
   ]);
 }

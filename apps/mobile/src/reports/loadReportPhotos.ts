@@ -3,7 +3,7 @@ import type { Visit } from '@property-visit-notes/domain';
 import type { PhotoFiles } from '../services/PhotoFiles';
 import type { PhotoTransferStore } from '../stores/PhotoTransferStore';
 import type { SearchStore } from '../stores/SearchStore';
-import { listPhotosCoverFirst } from './visitContents';
+import { listPhotosCoverFirst } from './listPhotosCoverFirst';
 
 // About 200 dots per inch at the printed sizes.
 const COVER_EDGE_PX = 1400;

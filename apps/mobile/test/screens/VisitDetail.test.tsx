@@ -1,12 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 
+import { buildDraft, buildVisitFormValues } from '../support/factories';
 import { listScores } from '../support/listScores';
 import { openVisitDetail } from '../support/openVisitDetail';
 import { pressButtons, pressControl } from '../support/pressControl';
-import { renderApp } from '../support/renderApp';
+import { renderApp, restartApp } from '../support/renderApp';
 import { createSharedSearch } from '../support/sharing';
 
 const COUPLE = { weightsByUserId: { me: [3, 1, 1], alex: [1, 1, 0] } };
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('facts', () => {
   test('compares the visit with the budget and the target area', async () => {
@@ -38,6 +42,12 @@ describe('facts', () => {
     await openVisitDetail({}, { fields: { goal: 'sell' } });
 
     expect(screen.queryByRole('button', { name: 'Simulate the loan' })).toBeNull();
+  });
+
+  test('calls the visit a comparable home in a sell search', async () => {
+    await openVisitDetail({}, { fields: { goal: 'sell' } });
+
+    expect(screen.getByRole('button', { name: 'Delete comparable home' })).toBeOnTheScreen();
   });
 
   test('lists the failed checklist items', async () => {
@@ -138,13 +148,46 @@ describe('adding a note', () => {
     await fireEvent.changeText(screen.getByLabelText('Your note'), text);
   }
 
-  test('appends it to the notes', async () => {
-    const { getVisit } = await openVisitDetail({ notes: 'New roof' });
+  test('appends it to the notes, and leaves no draft', async () => {
+    const { search, getVisit } = await openVisitDetail({ notes: 'New roof' });
 
     await typeNote('Dry cellar');
     await pressButtons('Add to the notes');
 
     expect(getVisit().notes).toBe('New roof\n\nDry cellar');
+    expect(search.drafts.all).toEqual([]);
+  });
+
+  test('keeps the typed text as unsaved changes when the app is killed', async () => {
+    const { phone } = await openVisitDetail({ notes: 'New roof' });
+    await typeNote('Dry cellar');
+
+    await restartApp(phone, '/searches/lyon');
+    await pressButtons(/Unsaved changes/);
+
+    expect(screen.getByLabelText('Notes').props.value).toBe('New roof\n\nDry cellar');
+  });
+
+  test('appends it once to a draft kept from the editor', async () => {
+    const { search } = await openVisitDetail();
+    const values = buildVisitFormValues({ notes: 'New roof' });
+    await act(() =>
+      search.drafts.saveDraft(buildDraft({ visitId: 'vitton', isNewVisit: false, values })),
+    );
+
+    await typeNote('Dry cellar');
+    await pressButtons('Add to the notes');
+
+    expect(search.drafts.all).toMatchObject([{ values: { notes: 'New roof\n\nDry cellar' } }]);
+  });
+
+  test('leaves no draft once it is discarded', async () => {
+    const { search } = await openVisitDetail();
+
+    await typeNote('Dry cellar');
+    await pressButtons('Close this panel', 'Discard');
+
+    expect(search.drafts.all).toEqual([]);
   });
 
   test('names the limit, and saves nothing past it', async () => {
@@ -167,7 +210,7 @@ describe('adding a note', () => {
   });
 
   test('keeps the typed text when the disk is full', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    jest.spyOn(console, 'warn').mockImplementation(noop);
     const { phone } = await openVisitDetail();
     phone.services.sqliteExecutor.isDiskFull = true;
 
@@ -201,6 +244,12 @@ describe('a text conflict', () => {
     await act(() => phone.stores.notebook.writer.commitWrites('lyon', [{ changes: { visits } }]));
     return getVisit;
   }
+
+  test('repeats the current text beside the replaced one', async () => {
+    await openConflict('New roof');
+
+    expect(screen.getAllByText('New roof')).toHaveLength(2);
+  });
 
   test('is resolved by adding its text', async () => {
     const getVisit = await openConflict('New roof');

@@ -1,12 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { getI18n } from '../../src/i18n/getI18n';
+import { buildReportHtml } from '../../src/reports/buildReportHtml';
+import { buildVisitText } from '../../src/reports/buildVisitText';
 import type { Phone } from '../support/createPhone';
 import { seedVisit, VISIT_PATH } from '../support/openVisitDetail';
 import { pressButtons, pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
 
 const CONTACT = { contactName: 'Sophie Marchand', contactPhone: '0639981234' };
-const PRIVATE_TEXT = /Sophie|0639981234|budget/;
+const PRIVATE_TEXT = /Sophie|0639981234|budget|200,000/;
+const NO_PHOTOS = { images: [], missingCount: 0 };
 const COUPLE = { weightsByUserId: { me: [3, 1, 1], alex: [1, 1, 0] } };
 
 describe('the shared text', () => {
@@ -20,6 +24,7 @@ describe('the shared text', () => {
       {
         listingType: 'rent',
         price: 960,
+        bedrooms: 1,
         pros: 'Bright',
         cons: 'No lift',
         stars: { alex: [4, 3, null] },
@@ -36,6 +41,7 @@ describe('the shared text', () => {
       'Alex’s score: 70/100',
       'Area: 48\u00A0m²',
       'Rooms: 2',
+      'Bedroom: 1',
       'Floor: 3rd',
       'Listing type: For rent',
       expect.stringMatching(/^Visit date: \d January 2027, \d\d:\d\d$/),
@@ -46,10 +52,11 @@ describe('the shared text', () => {
   });
 
   test('leaves out the contact and the budget', async () => {
-    const { phone } = await seedVisit(CONTACT, { fields: { budget: 200_000 } });
-    await renderApp(phone, VISIT_PATH);
+    const { search, getVisit } = await seedVisit(CONTACT, { fields: { budget: 200_000 } });
 
-    expect(await shareText(phone)).not.toMatch(PRIVATE_TEXT);
+    const text = buildVisitText(search, getVisit(), search.ownProfile, getI18n('en'));
+
+    expect(text).not.toMatch(PRIVATE_TEXT);
   });
 
   test('shows a message when the share sheet fails', async () => {
@@ -84,14 +91,16 @@ describe('the PDF report', () => {
   });
 
   test('leaves out the contact and the budget', async () => {
-    const { phone } = await seedVisit(CONTACT, { fields: { budget: 200_000 } });
+    const { search, getVisit } = await seedVisit(CONTACT, { fields: { budget: 200_000 } });
 
-    expect(await shareReport(phone)).not.toMatch(PRIVATE_TEXT);
+    const html = buildReportHtml(search, getVisit(), NO_PHOTOS, getI18n('en'));
+
+    expect(html).not.toMatch(PRIVATE_TEXT);
   });
 
   test('escapes every text that a user typed', async () => {
     const markup = '"><script>';
-    const { phone, search } = await seedVisit(
+    const { search, getVisit } = await seedVisit(
       {
         addressLabel: markup,
         pros: markup,
@@ -104,7 +113,7 @@ describe('the PDF report', () => {
     );
     search.criteria.renameCriterion('quiet', markup);
 
-    const html = await shareReport(phone);
+    const html = buildReportHtml(search, getVisit(), NO_PHOTOS, getI18n('en'));
 
     expect(html).not.toContain('<script');
     expect(html).toContain('&quot;&gt;&lt;script&gt;');

@@ -1,26 +1,30 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Visit } from '@property-visit-notes/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, MenuItem, MenuSheet, Row, TileButton } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { PhotoAccessSheet } from '../shared/PhotoAccessSheet';
 import { PhotoAdditionProgress } from '../shared/PhotoAdditionProgress';
 import { usePhotoAddition } from '../shared/usePhotoAddition';
+import { getActionLabels } from './getActionLabels';
+import type { VisitProps } from './VisitProps';
 
-interface ActionBarProps {
-  visit: Visit;
+/** At the default text size, the main button's full label wraps on a narrower screen. */
+const MIN_FULL_LABEL_SCREEN_WIDTH = 360;
+
+interface ActionBarProps extends VisitProps {
   onAddNote: () => void;
   /** Called as the rating screen opens. */
   onRate: () => void;
 }
 
 export function ActionBar({
+  search,
   visit: { id: visitId, searchId },
   onAddNote,
   onRate,
@@ -29,6 +33,9 @@ export function ActionBar({
   const navigation = useAppNavigation();
   const photoAddition = usePhotoAddition({ searchId, visitId, isDraft: false });
   const [isPhotoMenuOpen, setIsPhotoMenuOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_LABEL_SCREEN_WIDTH;
+  const rateLabel = t(getActionLabels(search.record.goal).rate);
 
   function openRating(): void {
     onRate();
@@ -48,7 +55,8 @@ export function ActionBar({
         <TileButton icon={NotebookPen} label={t`Note`} onPress={onAddNote} />
         <Button
           icon={Star}
-          label={t`Rate this visit`}
+          label={isNarrow ? t({ message: 'Rate', context: 'give stars' }) : rateLabel}
+          accessibilityLabel={rateLabel}
           onPress={openRating}
           style={styles.mainButton}
         />

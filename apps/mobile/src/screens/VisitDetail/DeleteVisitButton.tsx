@@ -7,6 +7,7 @@ import { ConfirmSheet, IconButton } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSave } from '../../hooks/useSave';
 import { useRelativeNames } from '../shared/useRelativeNames';
+import { getActionLabels } from './getActionLabels';
 import type { VisitProps } from './VisitProps';
 
 export const DeleteVisitButton = observer(function DeleteVisitButton({
@@ -18,6 +19,7 @@ export const DeleteVisitButton = observer(function DeleteVisitButton({
   const save = useSave();
   const relativeNames = useRelativeNames(search);
   const [isConfirming, setIsConfirming] = useState(false);
+  const labels = getActionLabels(search.record.goal);
 
   function deleteVisit(): void {
     if (save(() => search.visits.deleteVisit(visit.id))) navigation.goBack();
@@ -28,14 +30,14 @@ export const DeleteVisitButton = observer(function DeleteVisitButton({
       <IconButton
         variant="overPhoto"
         icon={Trash}
-        label={t`Delete visit`}
+        label={t(labels.delete)}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         icon={Trash}
-        title={t`Delete this visit?`}
+        title={t(labels.confirmDeletion)}
         description={
           search.members.isShared
             ? t`Its photos, notes and ratings will be deleted, also for ${relativeNames}. This can’t be undone.`

@@ -78,5 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
-  name: { flexGrow: 1, flexShrink: 1 },
+  // With `flexGrow`, Yoga would give the pill a whole line.
+  name: { marginRight: 'auto', flexShrink: 1 },
 }));

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { MAX_VISIT_TEXT_LENGTH } from '@property-visit-notes/domain';
+import { appendParagraph, MAX_VISIT_TEXT_LENGTH } from '@property-visit-notes/domain';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 
@@ -8,43 +8,38 @@ import { useCopyText } from '../../hooks/useCopyText';
 import { useSave } from '../../hooks/useSave';
 import { useStores } from '../../hooks/useStores';
 import { useFormatters } from '../../i18n/formatters';
+import type { NoteSession } from './NoteSession';
 
 interface NoteSheetProps {
   searchId: string;
   visitId: string;
-  isOpen: boolean;
-  onClose: () => void;
+  /** Null until the sheet first opens. */
+  session: NoteSession | null;
 }
 
 /** Appends a paragraph to the visit's notes. Closing it with typed text asks first. */
 export const NoteSheet = observer(function NoteSheet({
   searchId,
   visitId,
-  isOpen,
-  onClose,
+  session,
 }: NoteSheetProps): ReactNode {
   const { t } = useLingui();
   const save = useSave();
   const showToast = useToast();
   const copyText = useCopyText();
-  const [text, setText] = useState('');
   const [isConfirming, setIsConfirming] = useState(false);
-  const visits = useStores().notebook.getSearch(searchId)?.visits;
-  const visit = visits?.byId.get(visitId);
+  const visit = useStores().notebook.getSearch(searchId)?.visits.byId.get(visitId);
+  const { text = '', isOpen = false } = session ?? {};
   const hasText = text.trim() !== '';
-  const notes = `${visit?.notes ?? ''}\n\n${text.trim()}`.trim();
-  const lengthError = useLengthError(notes);
+  const lengthError = useLengthError(appendParagraph(visit?.notes ?? '', text));
 
-  function clearAndClose(): void {
-    setText('');
+  function discardNote(): void {
     setIsConfirming(false);
-    onClose();
+    session?.discardNote();
   }
 
   function addNote(): void {
-    if (!save(() => visits?.updateVisit(visitId, { notes }))) return;
-    clearAndClose();
-    showToast(t`Added to the notes`);
+    if (visit && save(() => session?.submitNote(visit))) showToast(t`Added to the notes`);
   }
 
   if (isConfirming) {
@@ -56,14 +51,14 @@ export const NoteSheet = observer(function NoteSheet({
         description={t`What you typed has not been saved.`}
       >
         <Button label={t`Keep writing`} onPress={() => setIsConfirming(false)} />
-        <Button variant="destructiveText" label={t`Discard`} onPress={clearAndClose} />
+        <Button variant="destructiveText" label={t`Discard`} onPress={discardNote} />
       </Sheet>
     );
   }
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={() => (hasText ? setIsConfirming(true) : clearAndClose())}
+      onClose={() => (hasText ? setIsConfirming(true) : discardNote())}
       title={t`Add a note`}
     >
       <TextField
@@ -72,7 +67,7 @@ export const NoteSheet = observer(function NoteSheet({
         label={t`Your note`}
         placeholder={t`What you were told, what to ask next`}
         value={text}
-        onChangeText={setText}
+        onChangeText={(newText) => session?.setText(newText)}
         error={
           visit ? lengthError : t`This visit is no longer on your phone. Copy your note to keep it.`
         }

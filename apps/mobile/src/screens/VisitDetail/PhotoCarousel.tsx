@@ -9,6 +9,7 @@ import { Badge, Touchable } from '../../components';
 import type { LocalPhoto } from '../../database/localRecords';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { createThemedStyles, SCREEN_MARGIN, SPACING } from '../../theme';
+import type { Size } from '../PhotoViewer/zoomGeometry';
 import { PhotoPager } from '../shared/PhotoPager';
 import { PhotoUploadBadge } from '../shared/PhotoUploadBadge';
 import { usePhotoIndex } from '../shared/usePhotoIndex';
@@ -21,11 +22,6 @@ const MAX_PHOTO_HEIGHT = 360;
 const PLACEHOLDER_HEIGHT = 160;
 /** Keeps the photo from dimming at the start of a swipe. */
 const PRESS_FEEDBACK_DELAY_MS = 130;
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 /** The height includes the status bar, which the carousel extends under. */
 export function useCarouselSize(hasPhotos: boolean): Size {
@@ -78,7 +74,7 @@ export function PhotoCarousel({ visit, photos, size }: PhotoCarouselProps): Reac
       {photoCount > 1 && (
         <Badge
           tone="overlay"
-          label={`${shownIndex + 1} / ${photoCount}`}
+          label={`${photoNumber} / ${photoCount}`}
           style={[styles.overlay, styles.counter]}
         />
       )}

@@ -12,6 +12,7 @@ import { buildFileName } from '../../reports/buildFileName';
 import { buildReportHtml } from '../../reports/buildReportHtml';
 import { buildVisitText } from '../../reports/buildVisitText';
 import { loadReportPhotos } from '../../reports/loadReportPhotos';
+import { getActionLabels } from './getActionLabels';
 import type { ScoredVisitProps } from './VisitProps';
 
 export function ShareButton({ search, visit, profile }: ScoredVisitProps): ReactNode {
@@ -42,7 +43,7 @@ export function ShareButton({ search, visit, profile }: ScoredVisitProps): React
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        title={t`Share this visit`}
+        title={t(getActionLabels(search.record.goal).share)}
         description={t`The contact’s details and your budget are left out.`}
       >
         <MenuItem

@@ -22,9 +22,12 @@ export function TextConflicts({ search, visit }: VisitProps): ReactNode {
   const [conflictIdToDismiss, setConflictIdToDismiss] = useState<string | null>(null);
 
   function addToText(conflictId: string): void {
-    if (conflicts.addConflictToText(visit, conflictId) === 'tooLong') {
-      showToast(t`Together, the two texts are over ${limit} characters. Shorten yours first.`);
-    }
+    const outcome = conflicts.addConflictToText(visit, conflictId);
+    showToast(
+      outcome === 'tooLong'
+        ? t`Together, the two texts are over ${limit} characters. Shorten yours first.`
+        : t`Both versions are now in the text`,
+    );
   }
 
   return (
@@ -33,6 +36,7 @@ export function TextConflicts({ search, visit }: VisitProps): ReactNode {
         <ConflictCard
           key={conflict.id}
           search={search}
+          visit={visit}
           conflict={conflict}
           onAdd={() => save(() => addToText(conflict.id))}
           onDismiss={() => setConflictIdToDismiss(conflict.id)}
@@ -53,7 +57,7 @@ export function TextConflicts({ search, visit }: VisitProps): ReactNode {
   );
 }
 
-interface ConflictCardProps extends Pick<VisitProps, 'search'> {
+interface ConflictCardProps extends VisitProps {
   conflict: TextConflict;
   onAdd: () => void;
   onDismiss: () => void;
@@ -61,6 +65,7 @@ interface ConflictCardProps extends Pick<VisitProps, 'search'> {
 
 const ConflictCard = observer(function ConflictCard({
   search,
+  visit,
   conflict: { field, text, authorId },
   onAdd,
   onDismiss,
@@ -81,6 +86,14 @@ const ConflictCard = observer(function ConflictCard({
           style={styles.title}
         >{t`${fieldLabel}: two versions`}</Text>
       </Row>
+      {visit[field] !== '' && (
+        <>
+          <Text variant="caption" color="warning">{t`Current text`}</Text>
+          <Card style={styles.quote}>
+            <Text>{visit[field]}</Text>
+          </Card>
+        </>
+      )}
       <Text variant="caption" color="warning">
         {authorId === search.ownProfile.id
           ? t`You wrote this, and another edit replaced it.`

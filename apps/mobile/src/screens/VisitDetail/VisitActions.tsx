@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DeleteVisitButton } from './DeleteVisitButton';
+import { getActionLabels } from './getActionLabels';
 import { ShareButton } from './ShareButton';
 import type { ScoredVisitProps } from './VisitProps';
 
@@ -22,7 +23,7 @@ export const VisitActions = observer(function VisitActions({
       <IconButton
         variant="overPhoto"
         icon={Pencil}
-        label={t`Edit visit`}
+        label={t(getActionLabels(search.record.goal).edit)}
         onPress={() => navigation.push(`/searches/${search.id}/visits/${visit.id}/edit`)}
       />
       {search.canManageRecord(visit) && <DeleteVisitButton search={search} visit={visit} />}

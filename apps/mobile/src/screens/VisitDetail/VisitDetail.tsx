@@ -10,7 +10,7 @@ import Animated, {
 
 import { Screen } from '../../components';
 import { describeVisitFacts } from '../../reports/describeVisitFacts';
-import { listPhotosCoverFirst } from '../../reports/visitContents';
+import { listPhotosCoverFirst } from '../../reports/listPhotosCoverFirst';
 import { createThemedStyles, SCREEN_MARGIN, SPACING } from '../../theme';
 import { ActionBar } from './ActionBar';
 import { ChecklistCard } from './ChecklistCard';
@@ -64,7 +64,12 @@ export const VisitDetail = observer(function VisitDetail({
     <Screen
       isScrollable={false}
       bottomBar={
-        <ActionBar visit={visit} onAddNote={onAddNote} onRate={() => setProfileId(null)} />
+        <ActionBar
+          search={search}
+          visit={visit}
+          onAddNote={onAddNote}
+          onRate={() => setProfileId(null)}
+        />
       }
     >
       <TopBar title={visit.addressLabel} scrollOffset={scrollOffset} photoHeight={contentTop}>

@@ -1,6 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
+import type { SearchStore } from '../../stores/SearchStore';
 import { VisitGuard } from '../shared/VisitGuard';
+import { useEditorSessionFactory } from '../VisitEditor/useEditorSession';
+import { NoteSession } from './NoteSession';
 import { NoteSheet } from './NoteSheet';
 import { VisitDetail } from './VisitDetail';
 
@@ -10,16 +13,22 @@ interface VisitDetailScreenProps {
 }
 
 export function VisitDetailScreen(ids: VisitDetailScreenProps): ReactNode {
-  const [isNoteOpen, setIsNoteOpen] = useState(false);
+  const createEditorSession = useEditorSessionFactory();
+  const [noteSession, setNoteSession] = useState<NoteSession | null>(null);
+
+  function openNoteSheet(search: SearchStore): void {
+    setNoteSession(new NoteSession(createEditorSession(search, { visitId: ids.visitId })));
+  }
+
   return (
     <>
       <VisitGuard {...ids}>
         {(search, visit) => (
-          <VisitDetail search={search} visit={visit} onAddNote={() => setIsNoteOpen(true)} />
+          <VisitDetail search={search} visit={visit} onAddNote={() => openNoteSheet(search)} />
         )}
       </VisitGuard>
       {/* Outside the guard, so that a note being typed outlives a deletion by another member. */}
-      <NoteSheet {...ids} isOpen={isNoteOpen} onClose={() => setIsNoteOpen(false)} />
+      <NoteSheet {...ids} session={noteSession} />
     </>
   );
 }

@@ -5,20 +5,19 @@ import {
   isVisitUpcoming,
 } from '@property-visit-notes/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components';
 import { useNow } from '../../hooks/useNow';
-import { useStores } from '../../hooks/useStores';
 import { useFormatters } from '../../i18n/formatters';
-import { describeScoreCoverage } from '../../reports/visitContents';
+import { describeScoreCoverage } from '../../reports/describeScoreCoverage';
 import { SPACING } from '../../theme';
 import { MustHaveFlags } from '../shared/MustHaveFlags';
 import { OverBudgetBadge } from '../shared/OverBudgetBadge';
 import { ScoreEstimateLabel } from '../shared/ScoreEstimateLabel';
+import { UnsentBadge } from '../shared/UnsentBadge';
 import { StatusChip } from './StatusChip';
 import type { ScoredVisitProps } from './VisitProps';
 
@@ -31,10 +30,6 @@ export const VisitStateRow = observer(function VisitStateRow({
   const { t, i18n } = useLingui();
   const { formatArea } = useFormatters();
   const nowMs = useNow();
-  const { sync } = useStores();
-  // An edit made online is sent within a second, and a badge that brief would only shift the page.
-  const isSyncBlocked = sync.status !== 'pending' && sync.status !== 'syncing';
-  const isPending = isSyncBlocked && sync.getVisitSyncState(visit) === 'pending';
   const isUpcoming = isVisitEligible(visit) && isVisitUpcoming(visit, nowMs);
   const shortfallM2 = computeAreaShortfall(visit, search.record);
   const coverage = describeScoreCoverage(profile.getVisitScore(visit.id), i18n);
@@ -48,7 +43,7 @@ export const VisitStateRow = observer(function VisitStateRow({
         <Badge tone="warning" label={t`${{ area: formatArea(shortfallM2) }} under target`} />
       )}
       {coverage !== '' && <Badge label={coverage} />}
-      {isPending && <Badge icon={CloudUpload} label={t`Not sent yet`} />}
+      <UnsentBadge visit={visit} />
       <MustHaveFlags search={search} profile={search.everyoneProfile} visitId={visit.id} />
       <ScoreEstimateLabel search={search} profile={profile} visitId={visit.id} />
     </View>

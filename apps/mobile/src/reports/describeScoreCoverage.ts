@@ -1,16 +1,7 @@
-// What Visit detail and the PDF report both show, in the same order.
 import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import type { Visit, VisitScore } from '@property-visit-notes/domain';
+import type { VisitScore } from '@property-visit-notes/domain';
 import { compact } from 'es-toolkit';
-
-import type { LocalPhoto } from '../database/localRecords';
-import type { SearchStore } from '../stores/SearchStore';
-
-export function listPhotosCoverFirst({ photos }: SearchStore, visit: Visit): LocalPhoto[] {
-  const cover = photos.getCoverPhoto(visit);
-  return cover ? [cover, ...photos.listPhotos(visit.id).filter((photo) => photo !== cover)] : [];
-}
 
 /** Returns "Provisional · 1 of 6 rated", or an empty string for a complete or missing score. */
 export function describeScoreCoverage(
