@@ -1,7 +1,5 @@
-import type { Locale, QuantityType } from '@property-visit-notes/domain';
+import { formatEditableNumber, type Locale, type QuantityType } from '@property-visit-notes/domain';
 import { memoize } from 'es-toolkit';
-
-import { formatEditableNumber } from './formatEditableNumber';
 
 const THOUSAND = 1_000;
 const MILLION = 1_000_000;

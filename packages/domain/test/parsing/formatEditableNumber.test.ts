@@ -1,8 +1,7 @@
-import { LOCALES, MAX_PRICE, parseNumber } from '@property-visit-notes/domain';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { formatEditableNumber } from '../../src/i18n/formatEditableNumber';
+import { formatEditableNumber, LOCALES, MAX_PRICE, parseNumber } from '../../src';
 
 test.each([
   [315_000, 'amount', 'en', '315,000'],
