@@ -1,12 +1,9 @@
-import { useLingui } from '@lingui/react/macro';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, RADIUS, SPACING } from '../theme';
 import { useAnnouncement } from './announcements';
-import { Icon } from './Icon';
-import { Row } from './Row';
+import { ListingMark } from './ListingMark';
 import { Text } from './Text';
 import type { ViewInstance } from './useScrollToView';
 
@@ -39,7 +36,6 @@ export function Field({
   children,
 }: FieldFrameProps): ReactNode {
   const styles = useStyles();
-  const { t } = useLingui();
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
       <FieldLabel>{label}</FieldLabel>
@@ -59,12 +55,7 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-      {isFromListing && !error && (
-        <Row gap="xs">
-          <Icon icon={ClipboardCheck} size={13} color="primary" />
-          <Text variant="small" color="primary" style={styles.mark}>{t`From listing`}</Text>
-        </Row>
-      )}
+      {isFromListing && !error && <ListingMark />}
     </View>
   );
 }
@@ -102,5 +93,4 @@ const useStyles = createThemedStyles((colors) => ({
   // An inset shadow thickens the border without moving the content.
   focused: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.error, boxShadow: `inset 0 0 0 1px ${colors.error}` },
-  mark: { flexShrink: 1 },
 }));

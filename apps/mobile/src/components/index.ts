@@ -21,6 +21,7 @@ export { IconTile } from './IconTile';
 export { Illustration, type IllustrationName } from './Illustration';
 export { LargeTitle } from './LargeTitle';
 export { ListGroup } from './ListGroup';
+export { ListingMark } from './ListingMark';
 export { ListRow } from './ListRow';
 export { LoadingState } from './LoadingState';
 export type { Option } from './Option';
