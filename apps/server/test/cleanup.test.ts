@@ -5,6 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { MS_PER_HOUR } from '../src/time';
 import { signIn } from './support/ApiClient';
+import { holdSearchLock } from './support/holdLock';
 import {
   createInvitation,
   createOwnedSearch,
@@ -70,6 +71,20 @@ test('deletes a file that has no photo record, and no other', async () => {
   await runCleanup(server);
 
   expect(await server.listPhotoKeys()).toEqual(uploadedKeys);
+});
+
+test('keeps a file whose photo record commits during the cleanup', async () => {
+  const { server } = await startCleaningServer();
+  const { search, visit } = await createOwnedSearch(server);
+  const lock = await holdSearchLock(server.database, search.id);
+  await lock.client.query("update photos set id = 'photo'");
+  await writePhotoFile(server, `searches/${search.id}/visits/${visit.id}`);
+  await lock.waitUntilBlocked(1);
+
+  await lock.commit();
+  await runCleanup(server);
+
+  expect(await server.listPhotoKeys()).toHaveLength(1);
 });
 
 test('deletes the files that a crash left after the deletion of a search', async () => {

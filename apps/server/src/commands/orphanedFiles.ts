@@ -1,5 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 
+import { runTransaction } from '../database/Database';
+import { searches } from '../database/schema';
 import { selectPhotos } from '../database/searchRecords';
 import { selectSearchState } from '../database/selectSearchState';
 import type { CommandContext } from './CommandContext';
@@ -22,25 +25,21 @@ export async function deleteFiles(
   }
 }
 
-async function findOrphanedKeys(
-  { database, fileStorage }: CommandContext,
-  searchId: string,
-): Promise<string[]> {
-  const directoryKey = getSearchDirectoryKey(searchId);
-  const searchState = await selectSearchState(database, searchId);
-  // Absence is never deletion: a server started on an empty database must erase no photo.
-  if (searchState === 'unknown') return [];
-  if (searchState === 'deleted') return [directoryKey];
-
-  // A record commits before its file is written, so the files are listed before the records.
-  const storedKeys = await fileStorage.listFileKeys(directoryKey);
-  const photos = await selectPhotos({ transaction: database, searchId });
-  return difference(storedKeys, photos.flatMap(getPhotoKeys));
+function deleteUnreferencedFiles(context: CommandContext, searchId: string): Promise<void> {
+  return runTransaction(context.database, async (transaction) => {
+    // Keeps a photo from being created and uploaded between the comparison and the deletion.
+    await transaction.select().from(searches).where(eq(searches.id, searchId)).for('share');
+    const photos = await selectPhotos({ transaction, searchId });
+    const storedKeys = await context.fileStorage.listFileKeys(getSearchDirectoryKey(searchId));
+    await deleteFiles(context, difference(storedKeys, photos.flatMap(getPhotoKeys)));
+  });
 }
 
-/** Deletes the files of deleted searches, and each file of a search that has no photo record. */
+/** Skips an unknown search, so that a server started on an empty database erases no photo. */
 export async function deleteOrphanedFiles(context: CommandContext): Promise<void> {
   for (const searchId of await context.fileStorage.listDirectoryNames(SEARCHES_DIRECTORY_KEY)) {
-    await deleteFiles(context, await findOrphanedKeys(context, searchId));
+    const searchState = await selectSearchState(context.database, searchId);
+    if (searchState === 'stored') await deleteUnreferencedFiles(context, searchId);
+    if (searchState === 'deleted') await deleteFiles(context, [getSearchDirectoryKey(searchId)]);
   }
 }
