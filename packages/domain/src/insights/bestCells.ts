@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 
 import type { Visit } from '../entities/visit';
 import type { RankedVisit } from '../scoring/ranking';
+import { listLeadingVisits } from './leadingVisits';
 
 export type BestValue = 'highest' | 'lowest';
 
@@ -23,11 +24,17 @@ export function findBestIndexes(
   );
 }
 
-/** Compares the displayed scores of the visits that have a rank. */
+/**
+ * Returns the index of every ranked visit that displays the best ranked score, and none when no
+ * score of `rankedVisits` is lower.
+ */
 export function findBestScoreIndexes(rankedVisits: readonly RankedVisit[]): number[] {
-  return findBestIndexes(
-    rankedVisits.map(({ rank, visitScore }) => (rank === null ? null : visitScore.score)),
-    'highest',
+  const [top] = listLeadingVisits(rankedVisits);
+  const scores = rankedVisits.flatMap(({ visitScore }) => visitScore.score ?? []);
+  if (!top || top.score === Math.min(...scores)) return [];
+
+  return rankedVisits.flatMap(({ rank, visitScore }, index) =>
+    rank !== null && visitScore.score === top.score ? [index] : [],
   );
 }
 

@@ -85,6 +85,21 @@ describe('findBestIndexes', () => {
 });
 
 describe('findBestScoreIndexes', () => {
+  test('marks the only ranked visit when a rejected one scores lower', () => {
+    const rankedVisits = rankStarredVisits({
+      a: { stars: 4 },
+      b: { stars: 3, status: 'rejected' },
+    });
+
+    expect(findBestScoreIndexes(rankedVisits)).toEqual([0]);
+  });
+
+  test('marks none when the scores are equal', () => {
+    expect(findBestScoreIndexes(rankStarredVisits({ a: { stars: 4 }, b: { stars: 4 } }))).toEqual(
+      [],
+    );
+  });
+
   test('never marks a provisional score', () => {
     const member = buildMember(
       { light: 5, shops: 1 },

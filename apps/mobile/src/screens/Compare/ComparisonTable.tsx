@@ -15,6 +15,7 @@ import { CriterionRows } from './CriterionRows';
 import { FactRows } from './FactRows';
 import { FailedMustHavesCard } from './FailedMustHavesCard';
 import { LeadBanner } from './LeadBanner';
+import { ListingLinkRow } from './ListingLinkRow';
 import { ScoreRows } from './ScoreRows';
 import { TableHeader } from './TableHeader';
 import { computeTableLayout, TABLE_PADDING } from './tableLayout';
@@ -72,6 +73,7 @@ export const ComparisonTable = observer(function ComparisonTable({
         <LeadBanner {...comparison} />
         <Card isPadded={false} style={rowsCardStyle}>
           <FactRows {...comparison} />
+          <ListingLinkRow {...comparison} />
         </Card>
         <FailedMustHavesCard {...comparison} />
         <PinnedView>

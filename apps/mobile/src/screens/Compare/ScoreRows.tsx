@@ -26,7 +26,7 @@ export const ScoreRows = observer(function ScoreRows({
     }
     if (profile === search.everyoneProfile) {
       const totalCount = profile.memberProfiles.length;
-      return t`${memberCount} of ${totalCount} members`;
+      return t({ message: `${memberCount} of ${totalCount} members`, context: 'table cell' });
     }
     return ratedCount < criterionCount ? t`${ratedCount} of ${criterionCount} rated` : undefined;
   }

@@ -37,7 +37,7 @@ export function TableHeader({ search, columns, corner }: TableHeaderProps): Reac
             visit={visit}
             style={[styles.cover, !isVisitEligible(visit) && styles.dimmed]}
           />
-          <Text variant="small" weight="semibold" align="center" numberOfLines={2}>
+          <Text variant="small" weight="semibold" align="center" numberOfLines={3}>
             {shortenAddress(visit, visits)}
           </Text>
           {!isVisitEligible(visit) && (

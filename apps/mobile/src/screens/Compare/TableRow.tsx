@@ -5,7 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, Row, Text } from '../../components';
+import { Icon, Row, Text, Touchable } from '../../components';
 import { type ColorName, createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { PinnedView, useTableLayout } from './TableScrollView';
 
@@ -20,6 +20,8 @@ export interface TableCell {
   accessibilityText?: string;
   caption?: string;
   captionColor?: ColorName;
+  /** Makes the cell a link. */
+  onPress?: () => void;
 }
 
 interface TableRowProps {
@@ -84,17 +86,20 @@ function Cell({
   accessibilityText = text,
   caption,
   captionColor = 'textSecondary',
+  onPress,
 }: CellProps): ReactNode {
   const styles = useStyles();
   const { t } = useLingui();
   const { columnWidth, hasWideColumns } = useTableLayout();
   const bestLabel = isBest && t({ message: 'best', context: 'table cell' });
   const plainVariant = hasWideColumns ? 'caption' : 'small';
+  const Container = onPress ? Touchable : View;
 
   return (
-    <View
+    <Container
       accessible
-      role="group"
+      role={onPress ? 'link' : 'group'}
+      onPress={onPress}
       aria-label={compact([
         rowLabel,
         visit.addressLabel,
@@ -131,7 +136,7 @@ function Cell({
           <BestMark />
         </View>
       )}
-    </View>
+    </Container>
   );
 }
 

@@ -26,6 +26,10 @@ export interface Fact {
   getCellOverrides?: (visit: Visit) => Partial<TableCell>;
 }
 
+function hasUnknownCharges({ monthlyCharges, areChargesIncluded }: Visit): boolean {
+  return monthlyCharges === null && !areChargesIncluded;
+}
+
 /** Returns the rows below the scores, in their order. */
 export function useFacts(search: Search, visits: readonly Visit[]): Fact[] {
   const { t } = useLingui();
@@ -49,22 +53,25 @@ export function useFacts(search: Search, visits: readonly Visit[]): Fact[] {
     return { caption: t`${amount} over budget`, captionColor: 'warning' };
   }
 
+  function getPeriodCaption({ listingType }: Visit): Partial<TableCell> {
+    return isMixed && listingType === 'rent' ? { caption: t`per month` } : {};
+  }
+
   return [
     {
       ...cost,
       label: areRentals ? t({ message: 'Rent', context: 'monthly amount' }) : t`Price`,
       caption: areRentals ? t`per month` : undefined,
       getValue: (visit) => visit.price,
-      getCellOverrides: (visit) => {
-        if (visit.listingType === 'sale') return getBudgetCaption(visit);
-        return isMixed ? { caption: t`per month` } : {};
-      },
+      getCellOverrides: (visit) =>
+        visit.listingType === 'sale' ? getBudgetCaption(visit) : getPeriodCaption(visit),
     },
     {
       ...cost,
       label: areRentals ? t`Rent per m²` : t`Price per m²`,
       getValue: computePricePerM2,
       formatValue: (amount) => formatPricePerM2(amount, search.currency).replace('/m²', ''),
+      getCellOverrides: getPeriodCaption,
     },
     { label: t`Area`, best: 'highest', getValue: (visit) => visit.areaM2, formatValue: formatArea },
     {
@@ -115,12 +122,10 @@ export function useFacts(search: Search, visits: readonly Visit[]): Fact[] {
       ...cost,
       label: t`Rent with charges`,
       caption: t`per month`,
+      best: visits.some(hasUnknownCharges) ? undefined : cost.best,
       getValue: (visit) => getTotalCost(visit, 'rent'),
       getCellOverrides: (visit) => ({
-        caption:
-          visit.monthlyCharges === null && !visit.areChargesIncluded
-            ? t`charges unknown`
-            : undefined,
+        caption: hasUnknownCharges(visit) ? t`charges unknown` : undefined,
         ...getBudgetCaption(visit),
       }),
     },
