@@ -60,6 +60,13 @@ describe('one member', () => {
     ).toBeOnTheScreen();
   });
 
+  test('leaves the district out of an address in a sentence', async () => {
+    const { Austerlitz, Vitton } = TWO_VISITS;
+    await openInsights({ visits: { 'Rue Bonnand, Montchat': Austerlitz, Vitton } });
+
+    expect(screen.getByText('Rue Bonnand comes first, with 80.')).toBeOnTheScreen();
+  });
+
   test('calls equal top scores a tie', async () => {
     await openInsights({ visits: { ...TWO_VISITS, Vitton: { stars: { me: [4, 4, 4] } } } });
 
@@ -152,6 +159,18 @@ describe('thin data', () => {
     await app.user.press(screen.getByRole('button', { name: /0 of 3 rated/ }));
 
     expect(app.getPathname()).toBe('/searches/lyon/visits/vitton/rate');
+  });
+
+  test.each([
+    ['Alex', 'Alex has no score yet'],
+    ['Everyone', 'No scores without priorities'],
+  ])('says why %s has no score while nobody has one', async (profileName, expectedText) => {
+    const weightsByUserId = { me: [0, 0, 0], alex: [1, 1, 1] };
+    await openInsights({ weightsByUserId, visits: { Vitton: {} } });
+
+    await fireEvent.press(screen.getByRole('radio', { name: profileName }));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('keeps only the medians, and says why, when all weights are 0', async () => {

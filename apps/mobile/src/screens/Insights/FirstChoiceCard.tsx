@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { shortenAddress } from '@property-visit-notes/domain';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { observer } from 'mobx-react-lite';
@@ -17,11 +18,13 @@ export const FirstChoiceCard = observer(function FirstChoiceCard({
   if (!firstChoice) return null;
 
   const { score, tiedVisits, weightChange } = firstChoice;
-  const firstName = firstChoice.visit.addressLabel;
+  const visits = search.visits.all;
+  const firstName = shortenAddress(firstChoice.visit, visits);
 
   function describeRank(): string {
-    const secondName = tiedVisits[0]?.addressLabel;
-    if (secondName === undefined) return t`${firstName} comes first, with ${score}.`;
+    const [tiedVisit] = tiedVisits;
+    if (!tiedVisit) return t`${firstName} comes first, with ${score}.`;
+    const secondName = shortenAddress(tiedVisit, visits);
     const tiedCount = tiedVisits.length;
     return tiedCount === 1
       ? t`${firstName} and ${secondName} are tied for first, with ${score}.`
@@ -29,12 +32,13 @@ export const FirstChoiceCard = observer(function FirstChoiceCard({
   }
 
   function describeWeightChange(): string {
-    if (!weightChange)
+    if (!weightChange) {
       return t`No change to a single priority makes another ranked home score higher.`;
+    }
 
     const { userId, criterionId, weight } = weightChange;
     const criterionName = search.criteria.byId.get(criterionId)?.name ?? '';
-    const visitName = weightChange.visit.addressLabel;
+    const visitName = shortenAddress(weightChange.visit, visits);
     if (search.selectedProfile !== search.everyoneProfile) {
       return t`If ${criterionName} were at priority ${weight}, ${visitName} would come first.`;
     }

@@ -43,7 +43,7 @@ export const ScoreForPriceCard = observer(function ScoreForPriceCard({
   return (
     <InsightCard
       title={listingType === 'rent' ? t`Score for the rent, with charges` : t`Score for the price`}
-      description={t`On the line: nothing cheaper scores higher.`}
+      description={t`Large dots: nothing cheaper scores as high.`}
     >
       <PriceChart
         points={pricePoints}

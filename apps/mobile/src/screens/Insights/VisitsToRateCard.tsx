@@ -36,7 +36,7 @@ export const VisitsToRateCard = observer(function VisitsToRateCard({
   return (
     <InsightCard
       title={t`What to rate next`}
-      description={t`Once two homes are rated, you will see which gives the most for its price, and how firm the ranking is.`}
+      description={t`Once two homes still in the running are rated, you will see which gives the most for its price, and how firm the ranking is.`}
     >
       {visitsToRate.length === 0 ? (
         <AddVisitButton search={search} />

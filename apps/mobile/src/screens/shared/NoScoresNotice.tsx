@@ -12,8 +12,8 @@ import { CopyPrioritiesButton } from './CopyPrioritiesButton';
 import { useMemberName } from './useMemberName';
 
 /**
- * Says why the selected profile has no score: no priorities, or no rating in a search that others
- * have rated. Renders nothing otherwise. For the sections of the Search screen.
+ * Says why the selected profile has no score. Renders nothing when it has one, or when nobody has
+ * one and the user's next rating would give it one. For the sections of the Search screen.
  */
 export const NoScoresNotice = observer(function NoScoresNotice({
   search,
@@ -36,9 +36,10 @@ export const NoScoresNotice = observer(function NoScoresNotice({
       onPress={() => save(() => search.updatePreferences({ profileId: everyoneProfile.id }))}
     />
   );
-  if (hasWeights && !everyoneButton) return null;
+  const isUserIncluded = profile.memberProfiles.includes(ownProfile);
+  if (isUserIncluded && ownProfile.hasWeights && !everyoneButton) return null;
 
-  if (!hasWeights && profile.memberProfiles.includes(ownProfile)) {
+  if (isUserIncluded && !ownProfile.hasWeights) {
     return (
       <Banner
         icon={Info}
