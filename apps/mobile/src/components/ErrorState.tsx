@@ -9,13 +9,16 @@ interface ErrorStateProps {
   title: string;
   description?: string;
   onRetry: () => void;
+  /** Further buttons. */
+  children?: ReactNode;
 }
 
-export function ErrorState({ title, description, onRetry }: ErrorStateProps): ReactNode {
+export function ErrorState({ title, description, onRetry, children }: ErrorStateProps): ReactNode {
   const { t } = useLingui();
   return (
     <EmptyState icon={TriangleAlert} tone="warning" title={title} description={description}>
       <Button label={t`Try again`} onPress={onRetry} />
+      {children}
     </EmptyState>
   );
 }

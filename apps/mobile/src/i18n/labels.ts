@@ -33,6 +33,17 @@ export const VISIT_TEXT_LABELS: Record<VisitTextField, MessageDescriptor> = {
   notes: msg`Notes`,
 };
 
+export function getVisitCountLabel(goal: SearchGoal, visitCount: number): MessageDescriptor {
+  if (visitCount === 0) return goal === 'sell' ? msg`No comparable homes yet` : msg`No visits yet`;
+  return goal === 'sell'
+    ? msg`${plural(visitCount, { one: '# comparable home', other: '# comparable homes' })}`
+    : msg`${plural(visitCount, { one: '# visit', other: '# visits' })}`;
+}
+
+export function getAddVisitLabel(goal: SearchGoal): MessageDescriptor {
+  return goal === 'sell' ? msg`Add a comparable home` : msg`Add visit`;
+}
+
 const WEIGHT_LABELS = [
   msg`Ignored`,
   msg`Minor`,

@@ -5,3 +5,4 @@ export * from './navigationOptions';
 export * from './palettes';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export * from './typography';
+export { useRefreshControlColors } from './useRefreshControlColors';

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPhone } from '../support/createPhone';
+import { listCriterionNames } from '../support/listCriterionNames';
 import { listScores } from '../support/listScores';
 import { pressButtons, pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
@@ -17,11 +18,7 @@ test('acceptance check 1: a fresh install shows the empty prompt, and a new sear
   await pressButtons('New search', 'Create search');
 
   expect(screen.getByRole('tab', { name: 'Criteria' })).toBeSelected();
-  expect(screen.getAllByRole('adjustable').map(({ props }) => props['aria-label'])).toEqual([
-    'Brightness',
-    'Shops',
-    'Value for money',
-  ]);
+  expect(listCriterionNames()).toEqual(['Brightness', 'Shops', 'Value for money']);
 });
 
 test('acceptance check 3: changing brightness from 5 to 0 changes both scores at once and reorders the list', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
+import { listCriterionNames } from '../support/listCriterionNames';
 import { pressButtons, pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
 import { type RatedSearch, seedRatedSearch } from '../support/seedRatedSearch';
@@ -20,10 +21,6 @@ async function openCriteriaAsNewMember() {
   await renderApp(phone, CRITERIA_URL);
 }
 
-function listCriterionNames() {
-  return screen.getAllByRole('adjustable').map(({ props }) => props['aria-label']);
-}
-
 function fillName(name: string) {
   return fireEvent.changeText(screen.getByLabelText('Criterion name'), name);
 }
@@ -34,6 +31,36 @@ test('pins "Add my first visit" while the search has none', async () => {
   await pressButtons('Add my first visit');
 
   expect(app.getPathname()).toBe('/searches/lyon/visits/new');
+});
+
+test('leaving the first visit’s editor returns to the list', async () => {
+  await openCriteria();
+
+  await pressButtons('Add my first visit', 'Close');
+
+  expect(screen.getByRole('tab', { name: 'Visits' })).toBeSelected();
+});
+
+test('the top three drops the district unless two visits share a street', async () => {
+  await openCriteria({
+    visits: {
+      'Rue Bonnand, Montchat': { stars: { me: [5, 5, 5] } },
+      'Cours Vitton, 2nd floor': { stars: { me: [4, 4, 4] } },
+      'Cours Vitton, 5th floor': { stars: { me: [3, 3, 3] } },
+    },
+  });
+
+  expect(screen.getAllByText(/Bonnand|Vitton/).map(({ props }) => props.children)).toEqual([
+    'Rue Bonnand',
+    'Cours Vitton, 2nd floor',
+    'Cours Vitton, 5th floor',
+  ]);
+});
+
+test('says that every weight is 0 below the sliders, so that raising one moves none', async () => {
+  await openCriteria({ weightsByUserId: { me: [0, 0, 0] } });
+
+  expect(screen.root).toHaveTextContent(/Shops.*All your priorities are at 0/);
 });
 
 test('a double tap on a suggestion adds it once', async () => {
@@ -73,9 +100,10 @@ test.each([
 });
 
 test('names the limit instead of offering a 31st criterion', async () => {
-  const { search } = await openCriteria();
+  const { phone, search } = await seedRatedSearch({});
+  range(27).forEach((index) => search.criteria.addCriterion(`Criterion ${index}`));
 
-  await act(() => range(27).forEach((index) => search.criteria.addCriterion(`Criterion ${index}`)));
+  await renderApp(phone, CRITERIA_URL);
 
   expect(screen.getByText(/up to 30 criteria/)).toBeOnTheScreen();
   expect(screen.queryByText('Add a criterion')).toBeNull();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { listCriterionNames } from '../support/listCriterionNames';
 import { listScores } from '../support/listScores';
 import { pressControl } from '../support/pressControl';
 import { renderApp } from '../support/renderApp';
@@ -7,10 +8,6 @@ import { seedRatedSearch } from '../support/seedRatedSearch';
 import { pressStars } from '../support/visitEditor';
 
 const VISIT_URL = '/searches/lyon/visits/bonnand';
-
-function listCriterionNames() {
-  return screen.getAllByRole('adjustable').map(({ props }) => props['aria-label']);
-}
 
 describe('Rate this visit', () => {
   test('a tap saves the rating and moves the score', async () => {

@@ -110,6 +110,18 @@ test('marks a visit until it has been sent', async () => {
   expect(getCard('Bonnand')).not.toHaveTextContent(/Not sent yet/);
 });
 
+test('does not mark an edit that is about to be sent', async () => {
+  const phone = await createPhone({ signedInAs: 'Camille' });
+  const searchId = phone.stores.notebook.createSearch(buildSearchFields(), []);
+  await renderApp(phone, `/searches/${searchId}`);
+
+  await act(() =>
+    phone.stores.notebook.getSearch(searchId)?.visits.createVisit(buildVisitFields()),
+  );
+
+  expect(getCard('Bonnand')).not.toHaveTextContent(/Not sent yet/);
+});
+
 test('offers compact rows and the filter from the eighth visit', async () => {
   const { search } = await openVisits({ visits: buildUnratedVisits(7) });
   expect(screen.queryAllByLabelText(/Filter the list|Show compact rows/)).toHaveLength(0);
@@ -119,21 +131,33 @@ test('offers compact rows and the filter from the eighth visit', async () => {
   expect(screen.queryAllByLabelText(/Filter the list|Show compact rows/)).toHaveLength(2);
 });
 
-test('filters by text, ignoring case and accents, and then by status', async () => {
-  await openVisits({
-    visits: {
-      ...buildUnratedVisits(6),
-      Vitton: { pros: 'Cheminée', stars: { me: [4, 4, 4] } },
-      Villon: { pros: 'Cheminée', status: 'shortlisted', stars: { me: [2, 2, 2] } },
-    },
+describe('the filter', () => {
+  async function openFilter() {
+    await openVisits({
+      visits: {
+        ...buildUnratedVisits(6),
+        Vitton: { pros: 'Cheminée', stars: { me: [4, 4, 4] } },
+        Villon: { status: 'shortlisted', stars: { me: [2, 2, 2] } },
+      },
+    });
+    await pressButtons('Show compact rows', 'Filter the list');
+  }
+
+  test('matches text, ignoring case and accents', async () => {
+    await openFilter();
+
+    await fireEvent.changeText(screen.getByLabelText('Find in addresses and notes'), 'CHEMINEE');
+
+    expect(listScores()).toEqual([80]);
   });
-  await pressButtons('Show compact rows', 'Filter the list');
 
-  await fireEvent.changeText(screen.getByLabelText('Find in addresses and notes'), 'CHEMINEE');
-  expect(listScores()).toEqual([80, 40]);
+  test('matches a status', async () => {
+    await openFilter();
 
-  await pressControl('radio', 'Shortlisted');
-  expect(listScores()).toEqual([40]);
+    await pressControl('radio', 'Shortlisted');
+
+    expect(listScores()).toEqual([40]);
+  });
 });
 
 test('a double tap on a card opens its visit once', async () => {

@@ -1,17 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
-import Info from 'lucide-react-native/icons/info';
-import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, EmptyState, Screen, Text } from '../../components';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { EmptyState, Row, Screen, Text } from '../../components';
 import type { SearchStore } from '../../stores/SearchStore';
 import { SPACING } from '../../theme';
-import { AddCriterionControls } from './AddCriterionControls';
 import { CopyPrioritiesButton } from '../shared/CopyPrioritiesButton';
+import { AddCriterionControls } from './AddCriterionControls';
+import { AddFirstVisitButton } from './AddFirstVisitButton';
 import { CriterionList } from './CriterionList';
 import { TopThree } from './TopThree';
 
@@ -23,23 +21,22 @@ export const CriteriaSection = observer(function CriteriaSection({
   search,
 }: SectionProps): ReactNode {
   const { t } = useLingui();
-  const navigation = useAppNavigation();
   const hasRatings = Object.keys(search.ownProfile.ratingsByVisitId).length > 0;
+  const hasCriteria = search.criteria.all.length > 0;
+  const hasVisits = search.visits.all.length > 0;
 
   return (
     <Screen
       topBar={hasRatings && <TopThree search={search} />}
       bottomBar={
-        search.visits.all.length === 0 && (
-          <Button
-            icon={Plus}
-            label={search.record.goal === 'sell' ? t`Add a comparable home` : t`Add my first visit`}
-            onPress={() => navigation.push(`/searches/${search.id}/visits/new`)}
-          />
+        hasCriteria && !search.ownProfile.hasWeights ? (
+          <ZeroWeightsNotice search={search} />
+        ) : (
+          !hasVisits && <AddFirstVisitButton search={search} />
         )
       }
     >
-      {search.criteria.all.length === 0 ? (
+      {!hasCriteria ? (
         <EmptyState
           icon={SlidersHorizontal}
           title={t`No criteria yet`}
@@ -48,7 +45,6 @@ export const CriteriaSection = observer(function CriteriaSection({
       ) : (
         <>
           {!hasRatings && <Introduction search={search} />}
-          <ZeroWeightsBanner search={search} />
           <CriterionList search={search} />
         </>
       )}
@@ -69,18 +65,22 @@ const Introduction = observer(function Introduction({ search }: SectionProps): R
   );
 });
 
-const ZeroWeightsBanner = observer(function ZeroWeightsBanner({ search }: SectionProps): ReactNode {
+/** Pinned below the sliders: above them, its removal would move the one being dragged. */
+function ZeroWeightsNotice({ search }: SectionProps): ReactNode {
   const { t } = useLingui();
-  if (search.ownProfile.hasWeights) return null;
   return (
-    <Banner
-      icon={Info}
-      title={t`All your priorities are at 0`}
-      description={t`Raise at least one to get scores.`}
-    >
-      {search.members.isShared && <CopyPrioritiesButton search={search} />}
-    </Banner>
+    <Row style={styles.notice}>
+      <View style={styles.noticeTexts}>
+        <Text variant="label" weight="semibold">{t`All your priorities are at 0`}</Text>
+        <Text variant="caption" color="textSecondary">{t`Raise at least one to get scores.`}</Text>
+      </View>
+      <CopyPrioritiesButton search={search} variant="tonal" />
+    </Row>
   );
-});
+}
 
-const styles = StyleSheet.create({ introduction: { gap: SPACING.xs, paddingTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  introduction: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  notice: { flexWrap: 'wrap' },
+  noticeTexts: { flexGrow: 1, flexShrink: 1 },
+});

@@ -33,17 +33,18 @@ export const CriterionRow = observer(function CriterionRow({
     <View style={styles.row}>
       <Row style={styles.heading}>
         <Row style={styles.texts}>
-          <Row style={styles.nameGroup}>
-            <Text weight="semibold" style={styles.name}>
-              {name}
-            </Text>
-            {!priority && (
+          <Text weight="semibold" style={styles.name}>
+            {name}
+          </Text>
+          <View style={styles.weight}>
+            {priority ? (
+              <Text variant="caption" color="textSecondary">
+                {`${t(getWeightLabel(weight))} · ${weight}`}
+              </Text>
+            ) : (
               <Badge tone="warning" label={t({ message: 'New', context: 'criterion' })} />
             )}
-          </Row>
-          <Text variant="caption" color="textSecondary" align="right" style={styles.weight}>
-            {`${t(getWeightLabel(weight))} · ${weight}`}
-          </Text>
+          </View>
         </Row>
         <IconButton
           icon={Ellipsis}
@@ -81,9 +82,8 @@ const styles = StyleSheet.create({
     rowGap: 0,
     paddingVertical: SPACING.sm,
   },
-  nameGroup: { maxWidth: '100%' },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   // As wide as the longest label, so that a drag does not change how the row wraps.
-  weight: { flexGrow: 1, minWidth: 114 },
+  weight: { flexGrow: 1, minWidth: 114, alignItems: 'flex-end' },
   mustHave: { alignSelf: 'flex-start', marginBottom: SPACING.md },
 });

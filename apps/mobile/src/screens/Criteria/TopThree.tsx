@@ -1,38 +1,45 @@
 import { useLingui } from '@lingui/react/macro';
-import type { RankedVisit } from '@property-visit-notes/domain';
+import { type RankedVisit, shortenAddress } from '@property-visit-notes/domain';
 import { range } from 'es-toolkit';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { Card, Row, ScoreText, Text } from '../../components';
 import type { SearchStore } from '../../stores/SearchStore';
-import { createThemedStyles, RADIUS, SPACING } from '../../theme';
+import { createThemedStyles, RADIUS, SPACING, TEXT_STYLES } from '../../theme';
 import { useOpenVisit } from '../shared/useOpenVisit';
 import { VisitCover } from '../shared/VisitCover';
 
 const TILE_COUNT = 3;
-/** The text before the first comma, unless that comma follows a street number: "12, rue Vitton". */
-const FIRST_ADDRESS_PART = /^[\d\s,]*[^,]+/;
+const COVER_HEIGHT = 48;
+const ADDRESS_LINE_COUNT = 2;
+const CAPTION_HEIGHT = ADDRESS_LINE_COUNT * TEXT_STYLES.small.lineHeight + SPACING.xs;
 
-/** Keeps three slots whatever the ranking, so that the sliders below do not move during a drag. */
+/** Keeps its height whatever the ranking, so that the sliders below do not move during a drag. */
 export const TopThree = observer(function TopThree({ search }: { search: SearchStore }): ReactNode {
   const styles = useStyles();
   const { t } = useLingui();
+  const { fontScale } = useWindowDimensions();
   const topVisits = search.ownProfile.rankedVisits.filter(
     ({ rank }) => rank !== null && rank <= TILE_COUNT,
   );
+  const visits = topVisits.map(({ visit }) => visit);
 
   return (
     <View style={styles.container}>
       <Text role="heading" variant="caption" color="textSecondary">
         {t`Your top three, live`}
       </Text>
-      <Row style={styles.tiles}>
+      <Row style={[styles.tiles, { height: COVER_HEIGHT + CAPTION_HEIGHT * fontScale }]}>
         {topVisits.map((rankedVisit) => (
           <Animated.View key={rankedVisit.visit.id} layout={LinearTransition} style={styles.slot}>
-            <VisitTile search={search} rankedVisit={rankedVisit} />
+            <VisitTile
+              search={search}
+              rankedVisit={rankedVisit}
+              address={shortenAddress(rankedVisit.visit, visits)}
+            />
           </Animated.View>
         ))}
         {range(topVisits.length + 1, TILE_COUNT + 1).map((rank) => (
@@ -50,19 +57,25 @@ export const TopThree = observer(function TopThree({ search }: { search: SearchS
 interface VisitTileProps {
   search: SearchStore;
   rankedVisit: RankedVisit;
+  address: string;
 }
 
-function VisitTile({ search, rankedVisit: { visit, visitScore } }: VisitTileProps): ReactNode {
+function VisitTile({
+  search,
+  rankedVisit: { visit, visitScore },
+  address,
+}: VisitTileProps): ReactNode {
   const styles = useStyles();
   const openVisit = useOpenVisit();
-  const [shortLabel = visit.addressLabel] = FIRST_ADDRESS_PART.exec(visit.addressLabel) ?? [];
 
   return (
     <Card isPadded={false} onPress={() => openVisit(visit)} style={styles.tile}>
       <VisitCover search={search} visit={visit} style={styles.cover} />
-      <Text variant="small" weight="medium" numberOfLines={1} style={styles.address}>
-        {shortLabel}
-      </Text>
+      <View style={styles.caption}>
+        <Text variant="small" weight="medium" numberOfLines={ADDRESS_LINE_COUNT}>
+          {address}
+        </Text>
+      </View>
       <View style={styles.score}>
         <ScoreText variant="label" score={visitScore.score} />
       </View>
@@ -73,7 +86,7 @@ function VisitTile({ search, rankedVisit: { visit, visitScore } }: VisitTileProp
 const useStyles = createThemedStyles((colors) => ({
   container: { gap: SPACING.xs },
   tiles: { alignItems: 'stretch' },
-  slot: { flex: 1, minWidth: 0, minHeight: 84 },
+  slot: { flex: 1, minWidth: 0 },
   emptySlot: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -83,8 +96,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
   },
   tile: { flexGrow: 1, borderRadius: RADIUS.button },
-  cover: { flexGrow: 1, minHeight: 40 },
-  address: { paddingHorizontal: SPACING.sm, paddingVertical: 6 },
+  cover: { height: COVER_HEIGHT },
+  caption: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm },
   score: {
     position: 'absolute',
     top: 6,

@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { EmptyState, ListGroup, ListRow, Screen, Text } from '../../components';
 import { useStores } from '../../hooks/useStores';
 import type { SearchStore } from '../../stores/SearchStore';
-import { LeaveSearchSheet } from '../Search/LeaveSearchSheet';
+import { LeaveSearchSheet } from '../shared/LeaveSearchSheet';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { SearchGuard } from '../shared/SearchGuard';
 import { SignInButton } from '../shared/SignInButton';

@@ -12,6 +12,7 @@ import { CriterionRatingList } from '../shared/CriterionRatingList';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { VisitGuard } from '../shared/VisitGuard';
 import { VisitProgressHeader } from '../shared/VisitProgressHeader';
+import { getActionLabels } from '../VisitDetail/getActionLabels';
 
 interface RateVisitScreenProps {
   searchId: string;
@@ -76,7 +77,10 @@ const VisitRating = observer(function VisitRating({
       }
       bottomBar={<Button label={t`Done`} onPress={navigation.goBack} />}
     >
-      <ScreenHeader title={t`Rate this visit`} onClose={navigation.goBack} />
+      <ScreenHeader
+        title={t(getActionLabels(search.record.goal).rate)}
+        onClose={navigation.goBack}
+      />
       <CriterionRatingList
         search={search}
         criteria={orderedCriteria}

@@ -23,8 +23,9 @@ export function RecoveryScreen({ cause, onRetry, onGoBack }: RecoveryScreenProps
   };
   return (
     <Screen hasTopInset>
-      <ErrorState {...textsByCause[cause]} onRetry={onRetry} />
-      {onGoBack ? <Button variant="text" label={t`Go back`} onPress={onGoBack} /> : null}
+      <ErrorState {...textsByCause[cause]} onRetry={onRetry}>
+        {onGoBack ? <Button variant="text" label={t`Go back`} onPress={onGoBack} /> : null}
+      </ErrorState>
     </Screen>
   );
 }

@@ -13,11 +13,11 @@ import { StyleSheet } from 'react-native';
 import { IconButton, MenuItem, MenuSheet, Touchable } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { SearchStore } from '../../stores/SearchStore';
+import { DeleteSearchSheet } from '../shared/DeleteSearchSheet';
+import { LeaveSearchSheet } from '../shared/LeaveSearchSheet';
+import { MemberSummary } from '../shared/MemberSummary';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useSpreadsheetExport } from '../shared/useSpreadsheetExport';
-import { DeleteSearchSheet } from './DeleteSearchSheet';
-import { LeaveSearchSheet } from './LeaveSearchSheet';
-import { MemberSummary } from './MemberSummary';
 
 /** The native header of a search, with its menu. */
 export const SearchHeader = observer(function SearchHeader({

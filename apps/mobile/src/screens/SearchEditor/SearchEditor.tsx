@@ -20,17 +20,17 @@ import {
   useSchemaForm,
 } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useFormatters } from '../../i18n/formatters';
 import type { SearchStore } from '../../stores/SearchStore';
 import { INITIAL_CRITERION_NAMES } from '../Criteria/criterionSuggestions';
-import { DeleteSearchSheet } from '../Search/DeleteSearchSheet';
+import { DeleteSearchSheet } from '../shared/DeleteSearchSheet';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { LABELS_BY_GOAL } from './goalLabels';
 import { SearchFormFields } from './SearchFormFields';
-import { useDiscardGuard } from './useDiscardGuard';
 
 /** Edits `search`, or creates a search without it. */
 export function SearchEditor({ search }: { search?: SearchStore }): ReactNode {

@@ -21,12 +21,6 @@ export const NoSearches = observer(function NoSearches({
   const { t } = useLingui();
   const { device, sync } = useStores();
   const retry = useAsyncAction(() => sync.syncNow());
-  const actions = (
-    <>
-      <Button icon={Plus} label={t`New search`} onPress={onCreate} />
-      <Button variant="tonal" label={t`I have an invitation code`} onPress={onJoin} />
-    </>
-  );
 
   if (!device.isSignedIn || sync.lastSyncedAt !== null) {
     return (
@@ -34,7 +28,8 @@ export const NoSearches = observer(function NoSearches({
         title={t`Create your first search`}
         description={t`Say what matters in your next home. Every visit then gets a score of its own.`}
       >
-        {actions}
+        <Button icon={Plus} label={t`New search`} onPress={onCreate} />
+        <Button variant="tonal" label={t`I have an invitation code`} onPress={onJoin} />
       </EmptyState>
     );
   }
@@ -48,8 +43,9 @@ export const NoSearches = observer(function NoSearches({
       title={t`Your searches couldn’t be loaded`}
       description={t`They will appear as soon as this phone can sync. You can start a new one meanwhile.`}
     >
-      {actions}
-      <Button variant="text" label={t`Try again`} isLoading={retry.isPending} onPress={retry.run} />
+      <Button label={t`Try again`} isLoading={retry.isPending} onPress={retry.run} />
+      <Button variant="tonal" icon={Plus} label={t`New search`} onPress={onCreate} />
+      <Button variant="text" label={t`I have an invitation code`} onPress={onJoin} />
     </EmptyState>
   );
 });

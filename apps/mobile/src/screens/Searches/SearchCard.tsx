@@ -7,11 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Row, ScoreRing, Text } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../i18n/formatters';
-import { GOAL_LABELS } from '../../i18n/labels';
+import { getVisitCountLabel, GOAL_LABELS } from '../../i18n/labels';
 import type { SearchStore } from '../../stores/SearchStore';
 import { SPACING } from '../../theme';
-import { MemberSummary } from '../Search/MemberSummary';
-import { getVisitCountLabel } from '../Visits/getVisitCountLabel';
+import { MemberSummary } from '../shared/MemberSummary';
 import { PhotoCollage } from './PhotoCollage';
 
 /** The avatars move below the text rather than leave it narrower than this. */

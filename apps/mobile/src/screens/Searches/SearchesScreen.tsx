@@ -9,9 +9,9 @@ import { Button, LargeTitle, Screen } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
+import { NextVisitBanner } from '../shared/NextVisitBanner';
 import { SyncBanner } from '../shared/SyncBanner';
-import { NextVisitBanner } from '../Visits/NextVisitBanner';
-import { useSyncRefreshControl } from '../Visits/useSyncRefreshControl';
+import { useSyncRefreshControl } from '../shared/useSyncRefreshControl';
 import { NoSearches } from './NoSearches';
 import { SearchCard } from './SearchCard';
 

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 
 import { FloatingButton, Sheet, SheetButton } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { getAddVisitLabel } from '../../i18n/labels';
 import type { SearchStore } from '../../stores/SearchStore';
 
 export const FloatingAddVisitButton = observer(function FloatingAddVisitButton({
@@ -27,7 +28,7 @@ export const FloatingAddVisitButton = observer(function FloatingAddVisitButton({
     <>
       <FloatingButton
         icon={Plus}
-        label={search.record.goal === 'sell' ? t`Add a comparable home` : t`Add visit`}
+        label={t(getAddVisitLabel(search.record.goal))}
         onPress={addVisit}
       />
       <Sheet

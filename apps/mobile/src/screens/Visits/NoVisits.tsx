@@ -3,11 +3,11 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
 import { EmptyState, Screen } from '../../components';
+import { getVisitCountLabel } from '../../i18n/labels';
 import type { SearchStore } from '../../stores/SearchStore';
 import { AddVisitButton } from '../shared/AddVisitButton';
 import { SyncBanner } from '../shared/SyncBanner';
 import { DraftRows } from './DraftRows';
-import { getVisitCountLabel } from './getVisitCountLabel';
 
 export const NoVisits = observer(function NoVisits({ search }: { search: SearchStore }): ReactNode {
   const { t } = useLingui();

@@ -14,8 +14,8 @@ import Animated, { LinearTransition, ReduceMotion } from 'react-native-reanimate
 import { Button, EmptyState, FLOATING_BUTTON_CLEARANCE } from '../../components';
 import type { SearchStore } from '../../stores/SearchStore';
 import { SCREEN_MARGIN, SPACING } from '../../theme';
+import { useSyncRefreshControl } from '../shared/useSyncRefreshControl';
 import { isLongList } from './isLongList';
-import { useSyncRefreshControl } from './useSyncRefreshControl';
 import { VisitCard } from './VisitCard';
 import { VisitListHeader } from './VisitListHeader';
 import { VisitRow } from './VisitRow';

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme';
+import { NextVisitBanner } from '../shared/NextVisitBanner';
 import { NoScoresNotice } from '../shared/NoScoresNotice';
 import { ProfilePicker } from '../shared/ProfilePicker';
 import { SyncBanner } from '../shared/SyncBanner';
 import { DraftRows } from './DraftRows';
-import { NextVisitBanner } from './NextVisitBanner';
 import { VisitToolbar, type VisitToolbarProps } from './VisitToolbar';
 
 /** Keeps only the toolbar while the filter is open, so that the matches show above the keyboard. */

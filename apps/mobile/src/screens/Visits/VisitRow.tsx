@@ -13,7 +13,8 @@ import { ScoreEstimateLabel } from '../shared/ScoreEstimateLabel';
 import { useOpenVisit } from '../shared/useOpenVisit';
 import { VisitCover } from '../shared/VisitCover';
 import { CompactCard, THUMBNAIL_STYLE } from './CompactCard';
-import { ScoreCoverageBadge, StateBadges } from './VisitBadges';
+import { ScoreCoverageBadge } from './ScoreCoverageBadge';
+import { StateBadges } from './StateBadges';
 import type { VisitItemProps } from './VisitItemProps';
 
 const NO_BREAK_SPACE = '\u00A0';

@@ -10,9 +10,9 @@ import { StyleSheet } from 'react-native';
 import { IconButton, Row, Text, useAnnouncement } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { useSave } from '../../hooks/useSave';
+import { getVisitCountLabel } from '../../i18n/labels';
 import type { SearchStore } from '../../stores/SearchStore';
 import { SPACING } from '../../theme';
-import { getVisitCountLabel } from './getVisitCountLabel';
 import { isLongList } from './isLongList';
 import { SortButton } from './SortButton';
 

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { getAddVisitLabel } from '../../i18n/labels';
 import type { SearchStore } from '../../stores/SearchStore';
 
 export const AddVisitButton = observer(function AddVisitButton({
@@ -17,7 +18,7 @@ export const AddVisitButton = observer(function AddVisitButton({
   return (
     <Button
       icon={Plus}
-      label={search.record.goal === 'sell' ? t`Add a comparable home` : t`Add visit`}
+      label={t(getAddVisitLabel(search.record.goal))}
       onPress={() => navigation.push(`/searches/${search.id}/visits/new`)}
     />
   );

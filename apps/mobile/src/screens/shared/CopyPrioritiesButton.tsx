@@ -11,8 +11,10 @@ import { useMemberName } from './useMemberName';
 /** For a user whose weights are all 0. Renders nothing when no member has weights to copy. */
 export const CopyPrioritiesButton = observer(function CopyPrioritiesButton({
   search,
+  variant = 'text',
 }: {
   search: SearchStore;
+  variant?: 'text' | 'tonal';
 }): ReactNode {
   const { t } = useLingui();
   const save = useSave();
@@ -25,7 +27,12 @@ export const CopyPrioritiesButton = observer(function CopyPrioritiesButton({
 
   return (
     <>
-      <Button isCompact variant="text" label={t`Copy from…`} onPress={() => setIsSheetOpen(true)} />
+      <Button
+        isCompact
+        variant={variant}
+        label={t`Copy from…`}
+        onPress={() => setIsSheetOpen(true)}
+      />
       <OptionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

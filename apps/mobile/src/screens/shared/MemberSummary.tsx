@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import type { SearchStore } from '../../stores/SearchStore';
 import type { ColorName } from '../../theme';
-import { MemberAvatarStack } from '../shared/MemberAvatar';
+import { MemberAvatarStack } from './MemberAvatar';
 
 interface MemberSummaryProps {
   search: SearchStore;

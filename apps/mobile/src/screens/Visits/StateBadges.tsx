@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { isVisitEligible, isVisitUpcoming, type Visit } from '@property-visit-notes/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Files from 'lucide-react-native/icons/files';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -10,7 +9,7 @@ import { Badge, type Tone } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { useStores } from '../../hooks/useStores';
 import { VISIT_STATUS_LABELS } from '../../i18n/labels';
-import type { VisitItemProps } from './VisitItemProps';
+import { UnsentBadge } from '../shared/UnsentBadge';
 
 interface StateBadgesProps {
   visit: Visit;
@@ -25,7 +24,7 @@ export const StateBadges = observer(function StateBadges({
 }: StateBadgesProps): ReactNode {
   const { t } = useLingui();
   const nowMs = useNow();
-  const syncState = useStores().sync.getVisitSyncState(visit);
+  const hasConflict = useStores().sync.getVisitSyncState(visit) === 'conflict';
   const isEligible = isVisitEligible(visit);
 
   return (
@@ -39,27 +38,8 @@ export const StateBadges = observer(function StateBadges({
       {isEligible && isVisitUpcoming(visit, nowMs) && (
         <Badge tone={tone ?? 'success'} icon={CalendarClock} label={t`Upcoming`} />
       )}
-      {syncState === 'pending' && <Badge tone={tone} icon={CloudUpload} label={t`Not sent yet`} />}
-      {syncState === 'conflict' && <Badge tone="warning" icon={Files} label={t`Two versions`} />}
+      <UnsentBadge visit={visit} tone={tone} />
+      {hasConflict && <Badge tone="warning" icon={Files} label={t`Two versions`} />}
     </>
   );
-});
-
-/** Says that a score is provisional, or covers only some of the criteria or members. */
-export const ScoreCoverageBadge = observer(function ScoreCoverageBadge({
-  search,
-  rankedVisit: { visitScore },
-  tone,
-}: VisitItemProps & { tone?: Tone }): ReactNode {
-  const { t } = useLingui();
-  const { score, isProvisional, ratedCount, criterionCount, memberCount } = visitScore;
-  if (score === null) return null;
-
-  const totalCount = search.selectedProfile.memberProfiles.length;
-  const labels = [
-    isProvisional && t`Provisional`,
-    totalCount === 1 && ratedCount < criterionCount && t`${ratedCount} of ${criterionCount} rated`,
-    totalCount > 1 && t`${memberCount} of ${totalCount} members`,
-  ].filter(Boolean);
-  return labels.length > 0 && <Badge tone={tone} label={labels.join(' · ')} />;
 });

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../components';
 import { useNow } from '../../hooks/useNow';
 import { useFormatters } from '../../i18n/formatters';
-import { useOpenVisit } from '../shared/useOpenVisit';
+import { useOpenVisit } from './useOpenVisit';
 
 /** Announces the soonest of `visits`, and renders nothing when none is upcoming. */
 export function NextVisitBanner({ visits }: { visits: readonly Visit[] }): ReactNode {

@@ -5,7 +5,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useToast } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStores } from '../../hooks/useStores';
-import { useTheme } from '../../theme';
+import { useRefreshControlColors } from '../../theme';
 
 /**
  * Returns a list's `refreshControl`, which syncs; undefined in local mode.
@@ -13,7 +13,7 @@ import { useTheme } from '../../theme';
  */
 export function useSyncRefreshControl(): ReactElement<RefreshControlProps> | undefined {
   const { t } = useLingui();
-  const { colors } = useTheme();
+  const colorProps = useRefreshControlColors();
   const { device, sync } = useStores();
   const showToast = useToast();
 
@@ -25,13 +25,5 @@ export function useSyncRefreshControl(): ReactElement<RefreshControlProps> | und
   });
 
   if (!device.isSignedIn) return undefined;
-  return (
-    <RefreshControl
-      refreshing={refresh.isPending}
-      onRefresh={refresh.run}
-      tintColor={colors.primary}
-      colors={[colors.primary]}
-      progressBackgroundColor={colors.surface}
-    />
-  );
+  return <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.run} {...colorProps} />;
 }

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { ConfirmSheet } from '../../components';
 import { useSave } from '../../hooks/useSave';
 import type { SearchStore } from '../../stores/SearchStore';
-import { useRelativeNames } from '../shared/useRelativeNames';
+import { useRelativeNames } from './useRelativeNames';
 
 interface DeleteSearchSheetProps {
   search: SearchStore;
