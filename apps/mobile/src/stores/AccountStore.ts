@@ -5,6 +5,7 @@ import {
   type UserProfile,
 } from '@property-visit-notes/domain';
 import { noop, sumBy } from 'es-toolkit';
+import { action, makeObservable, observable } from 'mobx';
 
 import type { ApiFailure, ApiResult } from '../services/ApiResult';
 import type { StoreServices } from '../services/StoreServices';
@@ -30,6 +31,8 @@ const OTHER_ACCOUNT: SignInResult = { ok: false, failure: { kind: 'otherAccount'
 
 /** Sign-in, the profile, sign-out and account deletion. */
 export class AccountStore {
+  /** The account that is not asked for a display name until the next launch. */
+  postponedNameUserId: string | null = null;
   private sessionClosure = Promise.resolve();
   /** The account whose deletion was sent with a valid session, whatever the response. */
   private deletionUserId: string | null = null;
@@ -38,14 +41,16 @@ export class AccountStore {
     private readonly services: Pick<StoreServices, 'authClient' | 'tokenStorage'>,
     private readonly stores: AccountStores,
     private readonly accountData: AccountData,
-  ) {}
+  ) {
+    makeObservable(this, { postponedNameUserId: observable, postponeDisplayName: action });
+  }
 
   get profile(): UserProfile | null {
     return this.stores.device.account;
   }
 
   get needsDisplayName(): boolean {
-    return this.profile?.displayName === '';
+    return this.profile?.displayName === '' && this.profile.id !== this.postponedNameUserId;
   }
 
   /** The app keeps working; signing in again with `profile.email` resumes sync. */
@@ -114,6 +119,10 @@ export class AccountStore {
     if (this.profile?.id === result.value.id) device.updateState({ account: result.value });
     void sync.syncNow();
     return SUCCESS;
+  }
+
+  postponeDisplayName(): void {
+    this.postponedNameUserId = this.stores.device.userId;
   }
 
   /** Sends what it can, then signs out, unless that would lose something (see `unsentCounts`). */

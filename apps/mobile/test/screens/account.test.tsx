@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { FAKE_SIGN_IN_CODE } from '../../dev/fakes/backend/FakeAccounts';
 import { createPhone } from '../support/createPhone';
@@ -17,6 +18,22 @@ import {
 async function openWelcome() {
   const phone = await createPhone({ isFirstLaunch: true });
   return { phone, app: await renderApp(phone) };
+}
+
+/** Presses Android's back button, or the header's on iOS. */
+async function pressBack() {
+  if (Platform.OS === 'android') await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  else await pressButtons('Back');
+}
+
+async function submitNameWithoutServer() {
+  const { phone } = await openWelcome();
+  await requestSignInCode();
+  await enterText('Sign-in code', FAKE_SIGN_IN_CODE);
+  phone.backend.isReachable = false;
+  await enterText('Your name', 'Dominique');
+  await pressButtons('Continue');
+  return phone;
 }
 
 describe('Sign-in', () => {
@@ -82,6 +99,18 @@ describe('Sign-in', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('dominiqeu@example.com');
   });
 
+  test.each([
+    ['the first screen', true],
+    ['above Searches', false],
+  ])('goes back from the code to the email when it is %s', async (_position, isFirstLaunch) => {
+    await renderApp(await createPhone({ isFirstLaunch }), isFirstLaunch ? '/' : '/sign-in');
+    await requestSignInCode();
+
+    await pressBack();
+
+    expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  });
+
   test('offers a retry when the server is unreachable', async () => {
     const { phone } = await openWelcome();
     phone.backend.isReachable = false;
@@ -94,10 +123,17 @@ describe('Sign-in', () => {
     expect(screen.getByLabelText('Sign-in code')).toBeOnTheScreen();
   });
 
-  test('asks for the name again when the app was killed before it was given', async () => {
-    const { phone } = await openWelcome();
-    await requestSignInCode();
-    await enterText('Sign-in code', FAKE_SIGN_IN_CODE);
+  test('continues to Searches without a name that could not be saved', async () => {
+    await submitNameWithoutServer();
+
+    await pressButtons('Add my name later');
+
+    expect(screen.getByText('Create your first search')).toBeOnTheScreen();
+  });
+
+  test('asks for a missing name again at the next launch', async () => {
+    const phone = await submitNameWithoutServer();
+    await pressButtons('Add my name later');
 
     await restartApp(phone);
 
@@ -127,6 +163,17 @@ describe('Sign-in', () => {
 
     expect(app.getPathname()).toBe('/');
     expect(camille.stores.sync.status).toBe('synced');
+  });
+
+  test('does not offer to change the email of an expired account', async () => {
+    const camille = await createPhone({ signedInAs: 'Camille' });
+    camille.backend.accounts.endUserSessions('camille');
+    await renderApp(camille);
+
+    await pressButtons('Sign in again to keep syncing', 'Email me a code');
+
+    expect(screen.getByLabelText('Sign-in code')).toBeOnTheScreen();
+    expect(screen.queryByText('Change email')).toBeNull();
   });
 
   test('signs an expired account out before someone else signs in', async () => {
@@ -206,9 +253,16 @@ describe('Settings', () => {
     await renderApp(camille, '/settings');
 
     await pressButtons('Delete account');
-    expect(screen.getByText('Our flat in Lyon')).toBeOnTheScreen();
 
-    await pressButtons('Delete my account');
+    expect(screen.getByText('Our flat in Lyon')).toBeOnTheScreen();
+  });
+
+  test('deletes the account once confirmed', async () => {
+    const camille = await createPhone({ signedInAs: 'Camille' });
+    await renderApp(camille, '/settings');
+
+    await pressButtons('Delete account', 'Delete my account');
+
     expect(camille.backend.accounts.usersById.has('camille')).toBe(false);
   });
 

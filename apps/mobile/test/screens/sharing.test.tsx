@@ -43,6 +43,13 @@ describe('Join', () => {
     expect(app.getPathname()).toBe(`/searches/${searchId}`);
   });
 
+  test('does not offer to join without an account', async () => {
+    await renderApp(await createPhone({ isFirstLaunch: true }), '/join/K7QM4XPD');
+
+    expect(screen.getByText('Sign in to join')).toBeOnTheScreen();
+    expect(screen.queryByText('Continue without an account')).toBeNull();
+  });
+
   test('a member who opens their link again enters the search', async () => {
     const { alex, invitation, searchId } = await createSharedSearch();
 

@@ -28,11 +28,12 @@ export const JoinScreen = observer(function JoinScreen({
     pastedInvitationSchema.safeParse(linkCode).data,
   );
 
-  const redemption = useRequest(async (signal, code: string) => {
-    setSubmittedCode(code);
+  const redemption = useRequest(async (signal, parsedCode: string) => {
+    setSubmittedCode(parsedCode);
+    // The form submits the code again when it remounts after sign-in.
     if (needsSignIn(account)) return { ok: true };
 
-    const result = await sharing.joinSearch(code);
+    const result = await sharing.joinSearch(parsedCode);
     if (result.ok && !signal.aborted) {
       resetToSearches(router);
       router.push(`/searches/${result.value.searchId}`);
@@ -40,15 +41,15 @@ export const JoinScreen = observer(function JoinScreen({
     return result;
   });
 
+  const code = submittedCode ? formatInvitationCode(submittedCode) : linkCode;
   if (submittedCode && needsSignIn(account)) {
-    const code = formatInvitationCode(submittedCode);
     return (
       <SignInFlow
         renderEmailStep={(emailForm) => (
           <StepLayout
             icon={Mail}
             title={t`Sign in to join`}
-            description={t`Confirm your email, and invitation ${code} will open the search. No password needed.`}
+            description={t`To use invitation ${code}, confirm your email. No password needed.`}
           >
             {emailForm}
           </StepLayout>
@@ -65,7 +66,7 @@ export const JoinScreen = observer(function JoinScreen({
     >
       <RequestForm
         schema={pastedInvitationSchema}
-        initialText={submittedCode ?? linkCode}
+        initialText={code}
         fieldProps={{
           label: t`Invitation code`,
           format: 'invitationCode',

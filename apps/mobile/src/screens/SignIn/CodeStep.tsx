@@ -19,6 +19,7 @@ import { RequestForm } from '../shared/RequestForm';
 import { LocalModeButton } from './LocalModeButton';
 import { ResendButton } from './ResendButton';
 import { StepLayout } from './StepLayout';
+import { useHardwareBack } from './useHardwareBack';
 
 const INCORRECT_CODE: FailureMessage = {
   title: msg`Sign-in failed`,
@@ -32,18 +33,19 @@ const TOO_MANY_ATTEMPTS: FailureMessage = {
 interface CodeStepProps {
   email: string;
   onResent: () => void;
-  onChangeEmail: () => void;
+  onBack: () => void;
 }
 
 export const CodeStep = observer(function CodeStep({
   email,
   onResent,
-  onChangeEmail,
+  onBack,
 }: CodeStepProps): ReactNode {
   const { t } = useLingui();
   const { account, device } = useStores();
   // Counted here because the server answers alike for a wrong code and for one with no attempt left.
   const [refusalCount, setRefusalCount] = useState(0);
+  useHardwareBack(onBack);
 
   const verification = useRequest(async (signal, code: string) => {
     const result = await account.verifyCode(email, code, signal);
@@ -62,6 +64,7 @@ export const CodeStep = observer(function CodeStep({
       icon={MailOpen}
       title={t`Check your email`}
       description={t`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+      onBack={onBack}
     >
       <RequestForm
         schema={signInCodeSchema}
@@ -77,7 +80,7 @@ export const CodeStep = observer(function CodeStep({
       {verification.failure?.kind === 'unreachable' && !device.isSignedIn && <LocalModeButton />}
       <View>
         <ResendButton email={email} onResent={onResent} />
-        <Button variant="text" label={t`Change email`} onPress={onChangeEmail} />
+        {!device.isSignedIn && <Button variant="text" label={t`Change email`} onPress={onBack} />}
       </View>
     </StepLayout>
   );

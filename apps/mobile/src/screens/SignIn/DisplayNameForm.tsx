@@ -3,6 +3,7 @@ import { displayNameSchema } from '@property-visit-notes/domain';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 
+import { Button } from '../../components';
 import { useRequest } from '../../hooks/useRequest';
 import { useStores } from '../../hooks/useStores';
 import { RequestForm } from '../shared/RequestForm';
@@ -10,11 +11,14 @@ import { RequestForm } from '../shared/RequestForm';
 interface DisplayNameFormProps {
   submitLabel: string;
   onSaved?: () => void;
+  /** Offered after a failure: saving the name needs the server, and the notebook does not. */
+  onPostpone?: () => void;
 }
 
 export const DisplayNameForm = observer(function DisplayNameForm({
   submitLabel,
   onSaved,
+  onPostpone,
 }: DisplayNameFormProps): ReactNode {
   const { t } = useLingui();
   const { account } = useStores();
@@ -25,17 +29,22 @@ export const DisplayNameForm = observer(function DisplayNameForm({
   });
 
   return (
-    <RequestForm
-      schema={displayNameSchema}
-      initialText={account.profile?.displayName}
-      fieldProps={{
-        label: t`Your name`,
-        autoFocus: true,
-        autoCapitalize: 'words',
-        autoComplete: 'given-name',
-      }}
-      submitLabel={submitLabel}
-      request={nameUpdate}
-    />
+    <>
+      <RequestForm
+        schema={displayNameSchema}
+        initialText={account.profile?.displayName}
+        fieldProps={{
+          label: t`Your name`,
+          autoFocus: true,
+          autoCapitalize: 'words',
+          autoComplete: 'given-name',
+        }}
+        submitLabel={submitLabel}
+        request={nameUpdate}
+      />
+      {nameUpdate.failure && onPostpone && (
+        <Button variant="tonal" label={t`Add my name later`} onPress={onPostpone} />
+      )}
+    </>
   );
 });

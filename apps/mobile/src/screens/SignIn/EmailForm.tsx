@@ -9,7 +9,6 @@ import { Banner } from '../../components';
 import type { RequestState } from '../../hooks/useRequest';
 import { useStores } from '../../hooks/useStores';
 import { RequestForm } from '../shared/RequestForm';
-import { LocalModeButton } from './LocalModeButton';
 
 interface EmailFormProps {
   initialEmail: string;
@@ -41,7 +40,6 @@ export const EmailForm = observer(function EmailForm({
         submitLabel={t`Email me a code`}
         request={codeRequest}
       />
-      <LocalModeButton />
     </>
   );
 });

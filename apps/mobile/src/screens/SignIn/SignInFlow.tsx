@@ -44,7 +44,12 @@ export const SignInFlow = observer(function SignInFlow({
         description={t`Your relatives see it beside your scores.`}
       >
         {/* The welcome screen stays mounted under Join, where its field would take the keyboard. */}
-        {isFocused && <DisplayNameForm submitLabel={t`Continue`} />}
+        {isFocused && (
+          <DisplayNameForm
+            submitLabel={t`Continue`}
+            onPostpone={() => account.postponeDisplayName()}
+          />
+        )}
       </StepLayout>
     );
   }
@@ -55,11 +60,12 @@ export const SignInFlow = observer(function SignInFlow({
         key={sentCodeCount}
         email={email}
         onResent={() => setSentCodeCount(sentCodeCount + 1)}
-        onChangeEmail={() => setSentCodeCount(0)}
+        onBack={() => setSentCodeCount(0)}
       />
     );
   }
-  if (account.profile)
+  if (account.profile) {
     return <ExpiredSessionStep email={account.profile.email} codeRequest={codeRequest} />;
+  }
   return renderEmailStep(<EmailForm initialEmail={email} codeRequest={codeRequest} />);
 });

@@ -7,6 +7,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { LoadingState } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
+import { LocalModeButton } from './LocalModeButton';
 import { needsSignIn } from './needsSignIn';
 import { SignInFlow } from './SignInFlow';
 import { StepLayout } from './StepLayout';
@@ -36,6 +37,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
         description={t`No password: we email you a code. Your first sign-in creates your account.`}
       >
         {emailForm}
+        <LocalModeButton />
       </StepLayout>
     );
   }

@@ -4,20 +4,28 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile, Screen, Text } from '../../components';
 import { SPACING } from '../../theme';
-import { ScreenHeader } from '../shared/ScreenHeader';
+import { StepHeader } from './StepHeader';
 
 interface StepLayoutProps {
   icon: LucideIcon;
   title: string;
   description: string;
+  /** Returns to the previous step of the same screen. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
-/** One step of signing in or joining. The native header holds only the back button. */
-export function StepLayout({ icon, title, description, children }: StepLayoutProps): ReactNode {
+/** One step of signing in or joining. */
+export function StepLayout({
+  icon,
+  title,
+  description,
+  onBack,
+  children,
+}: StepLayoutProps): ReactNode {
   return (
     <Screen>
-      <ScreenHeader title="" />
+      <StepHeader onBack={onBack} />
       <IconTile icon={icon} size={56} />
       <View style={styles.texts}>
         <Text role="heading" variant="largeTitle">

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button, Illustration, Screen, StatusBarScrim, Text } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { createThemedStyles, RADIUS, SCREEN_MARGIN, SPACING } from '../../theme';
+import { LocalModeButton } from './LocalModeButton';
 
 /** The first screen of the app. `children` is the email form. */
 export function Welcome({ children }: { children: ReactNode }): ReactNode {
@@ -25,6 +26,7 @@ export function Welcome({ children }: { children: ReactNode }): ReactNode {
             >{t`Remember every visit. Choose the right home.`}</Text>
             <Text color="textSecondary">{t`Score each home on what matters to you, and compare with your family.`}</Text>
             {children}
+            <LocalModeButton />
             <Button
               variant="text"
               label={t`I was invited`}

@@ -3,10 +3,7 @@ import { useCallback, useRef } from 'react';
 
 import { useStores } from '../../hooks/useStores';
 
-/**
- * Reopens Sign-in at its last step when the app was closed before a name was given. It asks once
- * and the user can go back, because saving the name needs a connection and the notebook does not.
- */
+/** Reopens Sign-in at its last step, once, when the app was closed before a name was given. */
 export function useDisplayNamePrompt(): void {
   const { account } = useStores();
   const router = useRouter();
