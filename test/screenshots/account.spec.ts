@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { MAX_ATTEMPTS_PER_SIGN_IN_CODE } from '@property-visit-notes/domain';
 
 import { FAKE_SIGN_IN_CODE } from '../../apps/mobile/dev/fakes/backend/FakeAccounts';
 import type { Translator } from './support/createTranslator';
@@ -48,6 +49,31 @@ defineScenes('sign-in', [
     scenario: 'first-launch',
     path: '/',
     steps: ({ page, t }) => enterCode(page, t, '481 902'),
+  },
+  {
+    name: 'too-many-attempts',
+    scenario: 'first-launch',
+    path: '/',
+    steps: async ({ page, t }) => {
+      await requestCode(page, t);
+      for (let index = 0; index < MAX_ATTEMPTS_PER_SIGN_IN_CODE; index++) {
+        await page.getByLabel(t('Sign-in code')).fill(`48190${index}`);
+      }
+      await page.getByText(t('Too many attempts'), { exact: true }).waitFor();
+      await page.clock.setFixedTime(Date.now() + 60_000);
+      await page.getByRole('button', { name: t('Send a new code') }).waitFor();
+    },
+  },
+  {
+    name: 'name-unreachable',
+    scenario: 'first-launch',
+    path: '/',
+    steps: async ({ page, t }) => {
+      await enterCode(page, t, FAKE_SIGN_IN_CODE);
+      await page.getByLabel(t('Your name')).fill('Dominique');
+      await page.context().setOffline(true);
+      await pressButtons(page, t('Continue'));
+    },
   },
   {
     name: 'name',
@@ -117,6 +143,12 @@ defineScenes('sync-status', [
     steps: ({ page, t }) => pressButtons(page, t('Sync now')),
   },
   { name: 'problems', scenario: 'sync-problems', path: '/sync-status', height: 1100 },
+  {
+    name: 'discard',
+    scenario: 'sync-problems',
+    path: '/sync-status',
+    steps: ({ page, t }) => pressButtons(page, t('Discard', {}, 'refused change')),
+  },
   {
     name: 'offline',
     scenario: 'family',

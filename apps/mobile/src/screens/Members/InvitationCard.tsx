@@ -62,7 +62,7 @@ export function InvitationCard({
           ? t`For one person · expires in ${plural(dayCount, { one: '# day', other: '# days' })}`
           : t`For one person · expires at ${expiryTime}`}
       </Text>
-      <Columns>
+      <Columns minColumnWidth={132}>
         <Button icon={Share} label={t`Share`} onPress={shareMessage.run} />
         <Button
           variant="tonal"

@@ -5,7 +5,14 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, LoadingState, useScrollToView, type ViewInstance } from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  LoadingState,
+  useScrollToView,
+  type ViewInstance,
+} from '../../components';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme';
 import { FailureBanner } from '../shared/FailureBanner';
@@ -82,7 +89,12 @@ const LoadStatus = observer(function LoadStatus({
       </FailureBanner>
     );
   }
-  return pending === null && <LoadingState label={t`Loading the invitations…`} />;
+  if (pending) return null;
+  return (
+    <Card>
+      <LoadingState label={t`Loading the invitations…`} />
+    </Card>
+  );
 });
 
 const styles = StyleSheet.create({ list: { gap: SPACING.md } });

@@ -32,7 +32,7 @@ export const InviteButton = observer(function InviteButton({
 }: InviteButtonProps): ReactNode {
   const { t } = useLingui();
   const { sharing, sync } = useStores();
-  const hasInvited = search.members.isShared || Boolean(invitations.pending?.length);
+  const hasInvitedSomeone = search.members.isShared || Boolean(invitations.pending?.length);
   const isFull = search.members.active.length >= MAX_MEMBERS_PER_SEARCH;
 
   const creation = useRequest(async () => {
@@ -53,7 +53,7 @@ export const InviteButton = observer(function InviteButton({
       )}
       <Button
         icon={UserPlus}
-        label={hasInvited ? t`Invite someone else` : t`Create an invitation`}
+        label={hasInvitedSomeone ? t`Invite someone else` : t`Create an invitation`}
         isDisabled={isFull || !sync.runner.canSync}
         isLoading={creation.isPending}
         onPress={creation.run}
