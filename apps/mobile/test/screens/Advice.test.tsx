@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { MarkdownBody } from '../../src/screens/Article/MarkdownBody';
+import { UiProviders } from '../../src/shell/UiProviders';
 import { createPhone } from '../support/createPhone';
 import { buildArticle } from '../support/factories';
 import { advanceTimers, renderApp } from '../support/renderApp';
@@ -62,6 +64,15 @@ describe('the article list', () => {
     expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
   });
 
+  test('reports an unreachable server when the phone is online', async () => {
+    const phone = await createPhone();
+    phone.backend.isReachable = false;
+
+    await renderApp(phone, '/advice');
+
+    expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
+  });
+
   test('fetches a new article each time the tab is shown', async () => {
     const phone = await createPhone();
     const { user } = await renderApp(phone, '/advice');
@@ -105,7 +116,11 @@ describe('the reader', () => {
     ['inline HTML', 'A <b>bold</b> claim', 'A <b>bold</b> claim'],
     ['an HTML block', '<script>alert(1)</script>', '<script>alert(1)</script>'],
   ])('renders %s as text', async (_description, markdown, expectedText) => {
-    await openArticle(markdown);
+    await render(
+      <UiProviders locale="en" appearance="light">
+        <MarkdownBody markdown={markdown} />
+      </UiProviders>,
+    );
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

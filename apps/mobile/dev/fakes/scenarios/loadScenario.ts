@@ -6,6 +6,7 @@ import { type Database, openDatabase } from '../../../src/database/openDatabase'
 import type { StoreServices } from '../../../src/services/StoreServices';
 import type { FakeBackend } from '../backend/FakeBackend';
 import { buildSampleRecords, type SampleRecords } from './buildSampleRecords';
+import { EDITOR_ARTICLES } from './samples/editorArticle';
 import { buildAnnecySearch, buildHouseSearch, buildLyonSearch } from './samples/familySearches';
 import { buildLimitsSearch, buildLongTextSearch } from './samples/generatedSearches';
 import { buildNantesSearch, buildPornicSearch, buildRennesSearch } from './samples/localSearches';
@@ -43,6 +44,7 @@ const SCENARIOS = {
     searchBuilders: [buildLyonSearch],
     seedProblems: expireSession,
   },
+  'editor-article': { mode: 'local', searchBuilders: [], articles: EDITOR_ARTICLES },
   'long-text': { mode: 'account', searchBuilders: [buildLongTextSearch] },
   limits: { mode: 'account', searchBuilders: [buildLimitsSearch] },
 } satisfies Record<string, Scenario>;
@@ -89,10 +91,11 @@ function hasSampleUser({ members }: SampleRecords): boolean {
 
 /** Fills an empty phone and an empty backend with matching data. Call it before opening the stores. */
 export async function loadScenario(name: ScenarioName, options: ScenarioOptions): Promise<void> {
-  const { mode, searchBuilders, seedProblems }: Scenario = SCENARIOS[name];
+  const { mode, searchBuilders, articles, seedProblems }: Scenario = SCENARIOS[name];
   if (mode === 'unset') return;
 
   const { backend, services, locale, getIllustrationUri } = options;
+  if (articles) backend.articles = articles;
   const uris = await Promise.all(
     ILLUSTRATION_NAMES.map(async (illustration) => getIllustrationUri(illustration)),
   );

@@ -1,4 +1,5 @@
 import type {
+  Article,
   Checklist,
   DEFAULT_VISIT_FIELDS,
   SearchFields,
@@ -72,6 +73,8 @@ export interface Scenario {
   /** In `account` mode the phone is signed in as `SAMPLE_USER_ID`. */
   mode: 'unset' | 'local' | 'account';
   searchBuilders: ((context: SampleContext) => SampleSearch)[];
+  /** Replaces the backend's starter articles. */
+  articles?: readonly Article[];
   /** Runs last, on the seeded phone and backend. */
   seedProblems?: (context: ProblemContext) => void;
 }

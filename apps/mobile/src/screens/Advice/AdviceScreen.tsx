@@ -7,15 +7,15 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { Banner, LargeTitle, type Option, Screen, SegmentedControl } from '../../components';
 import { useStores } from '../../hooks/useStores';
-import { SCREEN_MARGIN, SPACING, useTheme } from '../../theme';
+import { SCREEN_MARGIN, SPACING, useRefreshControlColors } from '../../theme';
 import { ArticleList } from './ArticleList';
 import { useArticleRefresh } from './useArticleRefresh';
 
 export const AdviceScreen = observer(function AdviceScreen(): ReactNode {
   const { t } = useLingui();
-  const { colors } = useTheme();
+  const colorProps = useRefreshControlColors();
   const { articles } = useStores();
-  const { hasFailed, isRefreshing, refreshNow } = useArticleRefresh();
+  const { hasFailed, isOnline, isRefreshing, refreshNow } = useArticleRefresh();
   const [stage, setStage] = useState<ArticleStage>('before');
   const stageOptions: Option<ArticleStage>[] = [
     { value: 'before', label: t`Before` },
@@ -28,13 +28,7 @@ export const AdviceScreen = observer(function AdviceScreen(): ReactNode {
       <ScrollView
         contentContainerStyle={styles.content}
         refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshNow}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
+          <RefreshControl refreshing={isRefreshing} onRefresh={refreshNow} {...colorProps} />
         }
       >
         <LargeTitle title={t`Advice`} />
@@ -48,7 +42,11 @@ export const AdviceScreen = observer(function AdviceScreen(): ReactNode {
           <Banner
             icon={CloudOff}
             tone="neutral"
-            title={t`Offline. Showing the advice saved on this phone.`}
+            title={
+              isOnline
+                ? t`Can’t reach the server. Showing the advice saved on this phone.`
+                : t`Offline. Showing the advice saved on this phone.`
+            }
           />
         )}
         <ArticleList articles={articles.list.filter((article) => article.stage === stage)} />

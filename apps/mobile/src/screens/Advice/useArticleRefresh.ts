@@ -8,6 +8,7 @@ import { useStores } from '../../hooks/useStores';
 interface ArticleRefresh {
   /** True when the last refresh got no list from the server. */
   hasFailed: boolean;
+  isOnline: boolean;
   /** True only during `refreshNow`: an automatic refresh shows no spinner. */
   isRefreshing: boolean;
   refreshNow: () => void;
@@ -19,6 +20,7 @@ export function useArticleRefresh(): ArticleRefresh {
   const { deviceStatus } = useServices();
   const isFocused = useIsFocused();
   const [hasFailed, setHasFailed] = useState(false);
+  const [isOnline, setIsOnline] = useState(true);
 
   async function refreshArticles(signal: AbortSignal): Promise<void> {
     const result = await articles.refreshList(signal);
@@ -31,8 +33,16 @@ export function useArticleRefresh(): ArticleRefresh {
   useEffect(() => {
     if (!isFocused) return;
     // The listener is also called once after subscribing.
-    return deviceStatus.subscribeToConnection(() => refreshAutomatically());
+    return deviceStatus.subscribeToConnection((isConnected) => {
+      setIsOnline(isConnected);
+      refreshAutomatically();
+    });
   }, [deviceStatus, isFocused, device.locale]);
 
-  return { hasFailed, isRefreshing: manualRefresh.isPending, refreshNow: manualRefresh.run };
+  return {
+    hasFailed,
+    isOnline,
+    isRefreshing: manualRefresh.isPending,
+    refreshNow: manualRefresh.run,
+  };
 }

@@ -1,8 +1,10 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { Card, Divider, Text } from '../../components';
+import { Card, Divider, Icon, Text } from '../../components';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { narrowTokens } from './markdown';
 import { MarkdownTable } from './MarkdownTable';
@@ -64,7 +66,7 @@ function Block({ token }: { token: MarkedToken }): ReactNode {
     case 'hr':
       return <Divider />;
     default:
-      // Blank lines, link definitions and task markers have no text.
+      // Blank lines and link definitions have no text, and `List` draws the task markers.
       return null;
   }
 }
@@ -75,15 +77,21 @@ function List({ list }: { list: Tokens.List }): ReactNode {
     <View style={styles.list}>
       {list.items.map((item, index) => (
         <View key={index} style={styles.listItem}>
-          <Text
-            aria-hidden={!list.ordered}
-            color="primary"
-            weight="semibold"
-            isTabular
-            style={[styles.prose, styles.marker]}
-          >
-            {list.ordered ? `${Number(list.start) + index}.` : '•'}
-          </Text>
+          {item.task ? (
+            <View style={styles.taskMarker}>
+              <Icon icon={item.checked ? SquareCheck : Square} size={17} color="primary" />
+            </View>
+          ) : (
+            <Text
+              aria-hidden={!list.ordered}
+              color="primary"
+              weight="semibold"
+              isTabular
+              style={[styles.prose, styles.marker]}
+            >
+              {list.ordered ? `${Number(list.start) + index}.` : '•'}
+            </Text>
+          )}
           <View style={[styles.list, styles.itemContent]}>
             <Blocks tokens={item.tokens} />
           </View>
@@ -107,5 +115,6 @@ const useStyles = createThemedStyles((colors) => ({
   list: { gap: SPACING.sm },
   listItem: { flexDirection: 'row', gap: SPACING.sm },
   marker: { minWidth: SPACING.md },
+  taskMarker: { paddingTop: SPACING.xs },
   itemContent: { flex: 1 },
 }));
