@@ -348,7 +348,8 @@ describe('a copied listing', () => {
 
     expect(screen.getByLabelText('Monthly rent')).toHaveDisplayValue('790');
     expect(screen.getByLabelText('Area')).toHaveDisplayValue('40');
-    expect(screen.getAllByText('From listing')).toHaveLength(1);
+    expect(screen.getByRole('radio', { name: 'For rent' })).toBeChecked();
+    expect(screen.getAllByText('From listing')).toHaveLength(2);
   });
 
   test('keeps its marks when the draft is reopened', async () => {

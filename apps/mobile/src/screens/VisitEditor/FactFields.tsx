@@ -9,10 +9,12 @@ import {
 } from '@property-visit-notes/domain';
 import { useSelector } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Columns } from '../../components';
+import { Columns, ListingMark } from '../../components';
 import { useFormatters } from '../../i18n/formatters';
 import { LISTING_TYPE_LABELS } from '../../i18n/labels';
+import { SPACING } from '../../theme';
 import { type FieldGroupProps, isFromListing } from './VisitForm';
 
 export function FactFields({
@@ -46,7 +48,12 @@ export function FactFields({
         )}
       </form.AppField>
       <form.AppField name="listingType">
-        {(field) => <field.SegmentedField label={t`Listing type`} options={listingTypeOptions} />}
+        {(field) => (
+          <View style={styles.listingType}>
+            <field.SegmentedField label={t`Listing type`} options={listingTypeOptions} />
+            {isFromListing(field, listingValues) && <ListingMark />}
+          </View>
+        )}
       </form.AppField>
       <Columns>
         <form.AppField name="price">
@@ -88,3 +95,5 @@ export function FactFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({ listingType: { gap: SPACING.xs } });
