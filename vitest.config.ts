@@ -1,5 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
+const POSTGRES_TIMEOUTS = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 30_000 } },
+};
+
 export default defineConfig({
   test: {
     projects: [
@@ -12,11 +18,18 @@ export default defineConfig({
       },
       {
         test: {
+          ...POSTGRES_TIMEOUTS,
           name: 'postgres',
-          include: ['apps/server/test/**/*.test.ts', 'test/{contract,sync}/**/*.test.ts'],
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
-          expect: { poll: { timeout: 30_000 } },
+          include: ['apps/server/test/**/*.test.ts'],
+        },
+      },
+      {
+        test: {
+          ...POSTGRES_TIMEOUTS,
+          name: 'sync',
+          include: ['test/{contract,sync}/**/*.test.ts'],
+          // Each file starts its own server, so a worker imports the server and the app only once.
+          isolate: false,
         },
       },
     ],

@@ -12,7 +12,7 @@ const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 const WEIGHTS_BY_EDIT_KIND: Record<EditKind, number> = {
   appendText: 8,
-  typeInDraft: 3,
+  typeInDraft: 7,
   submitDrafts: 3,
   addConflictToText: 3,
   createVisit: 2,

@@ -5,6 +5,7 @@ import { mapValues, pick } from 'es-toolkit';
 
 import type { ApiResult } from '../../../apps/mobile/src/services/ApiResult';
 import { buildSearchFields, buildVisitFields } from '../../../packages/domain/test/factories';
+import { createEmail } from '../../sync/support/createFamily';
 import type { Backend, Phone } from './describeContract';
 
 export const SUCCESS = { ok: true, value: undefined };
@@ -20,10 +21,6 @@ export async function getValue<Value>(pendingResult: Promise<ApiResult<Value>>) 
   return result.value;
 }
 
-export function generateEmail() {
-  return `${randomUUID()}@example.com`;
-}
-
 export function buildChanges(
   fields: Record<string, unknown>,
   overrides: Partial<FieldChange> = {},
@@ -35,13 +32,13 @@ export function buildPhotoCreation(id: string) {
   return { id, visitId: 'visit', width: 8, height: 6, takenAt: '2027-01-05T10:00:00.000Z' };
 }
 
-export async function requestSignInCode(backend: Backend, email = generateEmail()) {
+export async function requestSignInCode(backend: Backend, email = createEmail()) {
   const phone = backend.connectPhone();
   await getValue(phone.authClient.requestCode(email, 'fr'));
   return { ...phone, email, code: backend.getSignInCode(email) };
 }
 
-export async function signIn(backend: Backend, email = generateEmail()) {
+export async function signIn(backend: Backend, email = createEmail()) {
   const phone = await requestSignInCode(backend, email);
   const session = await getValue(phone.authClient.verifyCode(email, phone.code));
   await phone.tokenStorage.writeTokens(pick(session, ['sessionToken', 'refreshToken']));

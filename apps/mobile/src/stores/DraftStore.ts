@@ -1,4 +1,5 @@
 import {
+  appendParagraph,
   type RatingsByCriterionId,
   VISIT_TEXT_FIELDS,
   type VisitFields,
@@ -34,7 +35,7 @@ function buildDraftDeletionWrite(visitId: string): LocalWrite {
 function rebaseText(draftText: string, baseText: string, savedText: string): string {
   if (draftText === baseText) return savedText;
   const addedText = savedText.startsWith(baseText) ? savedText.slice(baseText.length) : savedText;
-  return `${draftText}\n\n${addedText.trim()}`.trim();
+  return appendParagraph(draftText, addedText);
 }
 
 export class DraftStore {

@@ -1,4 +1,4 @@
-import { MAX_VISIT_TEXT_LENGTH, type Visit } from '@property-visit-notes/domain';
+import { appendParagraph, MAX_VISIT_TEXT_LENGTH, type Visit } from '@property-visit-notes/domain';
 
 import type { LocalWrite } from './LocalWriter';
 import type { NotebookStore } from './NotebookStore';
@@ -37,7 +37,7 @@ export class TextConflictStore {
     if (!visits || !visit || !conflict) return 'added';
 
     const { field } = conflict;
-    const text = `${visit[field]}\n\n${conflict.text}`.trim();
+    const text = appendParagraph(visit[field], conflict.text);
     if (text.length > MAX_VISIT_TEXT_LENGTH) return 'tooLong';
 
     visits.updateVisit(id, { [field]: text });
