@@ -4,6 +4,8 @@ import { computePricePerM2, type Visit } from '../entities/visit';
 
 /** The share of the homes that the range leaves out at each end, rounded down. */
 const TRIMMED_SHARE = 0.25;
+/** A few asking prices support no finer estimate. */
+const SIGNIFICANT_DIGIT_COUNT = 3;
 
 export interface SellerEstimate {
   homeCount: number;
@@ -12,6 +14,10 @@ export interface SellerEstimate {
   trimmedCount: number;
   /** What the prices per m² imply for the seller's area; null when that area is unknown. */
   impliedPrices: { low: number; median: number; high: number } | null;
+}
+
+function roundPrice(price: number): number {
+  return Number(price.toPrecision(SIGNIFICANT_DIGIT_COUNT));
 }
 
 /** Uses every home for sale, whatever its status. Returns null when there is none. */
@@ -33,9 +39,9 @@ export function computeSellerEstimate(
     areaM2 === null
       ? null
       : {
-          low: Math.round(Math.min(...centralPrices) * areaM2),
-          median: Math.round(medianPricePerM2 * areaM2),
-          high: Math.round(Math.max(...centralPrices) * areaM2),
+          low: roundPrice(Math.min(...centralPrices) * areaM2),
+          median: roundPrice(medianPricePerM2 * areaM2),
+          high: roundPrice(Math.max(...centralPrices) * areaM2),
         };
   return { homeCount, medianPricePerM2, trimmedCount, impliedPrices };
 }

@@ -24,6 +24,13 @@ test('leaves the cheapest and the dearest quarter out of the range', () => {
   expect(estimate?.impliedPrices).toEqual({ low: 200_000, median: 225_000, high: 250_000 });
 });
 
+test('rounds the range to three significant digits', () => {
+  // 3,133 × 130 = 407,290 and 3,267 × 130 = 424,710.
+  const estimate = computeSellerEstimate(buildHomes([3133, 3267]), 130);
+
+  expect(estimate?.impliedPrices).toMatchObject({ low: 407_000, high: 425_000 });
+});
+
 test('implies no price without an area', () => {
   expect(computeSellerEstimate(buildHomes([4000]), null)?.impliedPrices).toBeNull();
 });

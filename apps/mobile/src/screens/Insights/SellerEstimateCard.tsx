@@ -31,7 +31,7 @@ export const SellerEstimateCard = observer(function SellerEstimateCard({
     const lowPrice = formatMoney(low, currency);
     const highPrice = formatMoney(high, currency);
     return low === high
-      ? t`For ${area}, that makes ${lowPrice}`
+      ? t`For ${area}, that makes about ${lowPrice}`
       : t`For ${area}, they suggest ${lowPrice} to ${highPrice}`;
   }
 
