@@ -138,6 +138,15 @@ describe('Members', () => {
     expect(shareSheet.sharedTexts).toEqual([clipboard.text]);
   });
 
+  test('creates one invitation for a double tap', async () => {
+    const { camille, searchId } = await createSharedSearch();
+    await renderApp(camille, `/searches/${searchId}/members`);
+
+    await pressButtons('Invite someone else', 'Invite someone else');
+
+    expect(screen.getAllByText(/^For one person/)).toHaveLength(1);
+  });
+
   test('revokes an invitation', async () => {
     const { camille, alex, invitation, searchId } = await createInvitedSearch();
     await renderApp(camille, `/searches/${searchId}/members`);

@@ -4,7 +4,7 @@ import { MAX_MEMBERS_PER_SEARCH } from '@property-visit-notes/domain';
 import { MAX_PENDING_INVITATIONS } from '@property-visit-notes/protocol';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 
 import { Button, Text } from '../../components';
 import { useRequest } from '../../hooks/useRequest';
@@ -13,6 +13,8 @@ import type { SearchStore } from '../../stores/SearchStore';
 import type { RefusalMessages } from '../shared/describeFailure';
 import { FailureBanner } from '../shared/FailureBanner';
 import type { InvitationsState } from './useInvitations';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 const REFUSAL_MESSAGES: RefusalMessages = {
   limit_exceeded: {
@@ -34,12 +36,21 @@ export const InviteButton = observer(function InviteButton({
   const { sharing, sync } = useStores();
   const hasInvitedSomeone = search.members.isShared || Boolean(invitations.pending?.length);
   const isFull = search.members.active.length >= MAX_MEMBERS_PER_SEARCH;
+  const lockedUntilMsRef = useRef(0);
 
   const creation = useRequest(async () => {
     const result = await sharing.createInvitation(search.id);
     if (result.ok) invitations.addInvitation(result.value);
     return result;
   });
+
+  // `creation` ignores a tap only while pending, and the server can answer between two taps.
+  function createInvitation(): void {
+    const nowMs = performance.now();
+    if (nowMs < lockedUntilMsRef.current) return;
+    lockedUntilMsRef.current = nowMs + DOUBLE_TAP_INTERVAL_MS;
+    creation.run();
+  }
 
   return (
     <>
@@ -56,7 +67,7 @@ export const InviteButton = observer(function InviteButton({
         label={hasInvitedSomeone ? t`Invite someone else` : t`Create an invitation`}
         isDisabled={isFull || !sync.runner.canSync}
         isLoading={creation.isPending}
-        onPress={creation.run}
+        onPress={createInvitation}
       />
     </>
   );
