@@ -49,10 +49,10 @@ async function recordVisitWithPhoto(page: Page) {
   await pressButtons(page, 'Save visit');
 }
 
-async function expectLoadedPhoto(page: Page, label: string) {
-  const image = page.getByLabel(label).locator('img').last();
-  await expectAfterSync(image).toBeAttached();
-  await expectAfterSync(image).not.toHaveJSProperty('naturalWidth', 0);
+async function expectLastPhotoLoaded(page: Page, photoCount: number) {
+  const images = page.getByLabel(`Open photo 1 of ${photoCount}`).locator('img');
+  await expectAfterSync(images).toHaveCount(photoCount);
+  await expectAfterSync(images.last()).not.toHaveJSProperty('naturalWidth', 0);
 }
 
 test('two accounts share a search and see each other’s photo and score', async ({
@@ -76,7 +76,7 @@ test('two accounts share a search and see each other’s photo and score', async
   await alex.getByRole('button', { name: /Rue Bonnand/ }).click();
 
   await expectAfterSync(alex.getByRole('radio', { name: /^Camille, .*\b80 out/ })).toBeVisible();
-  await expectLoadedPhoto(alex, 'Open photo 1 of 1');
+  await expectLastPhotoLoaded(alex, 1);
 
   await pressButtons(alex, 'Photo');
   await choosePhotos(alex.getByRole('button', { name: 'Choose from gallery' }));
@@ -84,5 +84,5 @@ test('two accounts share a search and see each other’s photo and score', async
   await rateBrightness(alex, 2);
 
   await expectAfterSync(camille.getByRole('radio', { name: /^Alex, .*\b40 out/ })).toBeVisible();
-  await expectLoadedPhoto(camille, 'Open photo 2 of 2');
+  await expectLastPhotoLoaded(camille, 2);
 });
