@@ -8,6 +8,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, MenuItem, MenuSheet, Row, TileButton } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { SPACING } from '../../theme';
 import { PhotoAccessSheet } from '../shared/PhotoAccessSheet';
 import { PhotoAdditionProgress } from '../shared/PhotoAdditionProgress';
 import { usePhotoAddition } from '../shared/usePhotoAddition';
@@ -52,7 +53,12 @@ export function ActionBar({
           isDisabled={photoAddition.isAdding}
           onPress={() => setIsPhotoMenuOpen(true)}
         />
-        <TileButton icon={NotebookPen} label={t`Note`} onPress={onAddNote} />
+        <TileButton
+          icon={NotebookPen}
+          label={t`Note`}
+          onPress={onAddNote}
+          style={styles.noteButton}
+        />
         <Button
           icon={Star}
           label={isNarrow ? t({ message: 'Rate', context: 'give stars' }) : rateLabel}
@@ -82,4 +88,7 @@ export function ActionBar({
   );
 }
 
-const styles = StyleSheet.create({ mainButton: { flex: 1 } });
+const styles = StyleSheet.create({
+  noteButton: { paddingHorizontal: SPACING.sm },
+  mainButton: { flex: 1 },
+});
