@@ -39,6 +39,8 @@ export function useStackScreenOptions(): NativeStackNavigationOptions {
   const { colors } = useTheme();
   const { fontFamily, fontSize } = TEXT_STYLES.header;
   return {
+    // The default is the route's name, which would show when a screen fails before setting its own.
+    title: '',
     // From iOS 26, a swipe anywhere goes back by default, also on a slider or the photo carousel.
     fullScreenGestureEnabled: false,
     headerShadowVisible: false,

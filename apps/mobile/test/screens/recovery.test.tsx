@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import * as SplashScreen from 'expo-splash-screen';
 
@@ -6,6 +6,7 @@ import { Text } from '../../src/components';
 import { AppLoader } from '../../src/shell/AppLoader';
 import { StoresProvider } from '../../src/shell/StoresProvider';
 import { createPhone, type Phone } from '../support/createPhone';
+import { pressButtons } from '../support/pressControl';
 import { advanceTimers, renderApp, ROUTES_DIRECTORY } from '../support/renderApp';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
@@ -49,11 +50,6 @@ async function renderBrokenRoute() {
   );
 }
 
-async function pressButton(name: string) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers();
-}
-
 afterEach(() => {
   jest.clearAllMocks();
   jest.restoreAllMocks();
@@ -83,7 +79,7 @@ test('explains a failure to open the database in the phone’s language', async 
 test('opens the app when a retry opens the database', async () => {
   await launchApp(await createPhoneThatFailsOnce());
 
-  await pressButton('Try again');
+  await pressButtons('Try again');
 
   expect(screen.getByText('Loaded')).toBeOnTheScreen();
 });
@@ -94,10 +90,18 @@ test('shows a recovery screen after a render error', async () => {
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });
 
+test('the header of a screen that failed does not show its route name', async () => {
+  await renderBrokenRoute();
+
+  const headers = screen.container.queryAll(({ type }) => type === 'RNSScreenStackHeaderConfig');
+
+  expect(headers.at(-1)).toHaveProp('title', '');
+});
+
 test('the user can leave a screen that fails at every render', async () => {
   await renderBrokenRoute();
 
-  await pressButton('Go back');
+  await pressButtons('Go back');
 
   expect(screen.getByLabelText('Settings')).toBeOnTheScreen();
 });
