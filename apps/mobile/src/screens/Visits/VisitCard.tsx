@@ -45,17 +45,17 @@ export const VisitCard = observer(function VisitCard(props: VisitItemProps): Rea
           </Text>
           <OverBudgetBadge search={search} visit={visit} />
         </Row>
-        <Text weight="medium" color={textColor} numberOfLines={2}>
-          {visit.addressLabel}
-        </Text>
-        <Row style={styles.factsRow}>
-          <Text variant="caption" color="textSecondary" style={styles.facts}>
-            {factsText}
+        <Row style={styles.addressRow}>
+          <Text weight="medium" color={textColor} numberOfLines={2} style={styles.address}>
+            {visit.addressLabel}
           </Text>
           <Text variant="caption" color="textSecondary">
             {formatDate(visit.visitedAt, nowMs)}
           </Text>
         </Row>
+        <Text variant="caption" color="textSecondary">
+          {factsText}
+        </Text>
         <MustHaveFlags
           isCompact
           search={search}
@@ -133,6 +133,6 @@ const styles = StyleSheet.create({
   ring: { marginBottom: -RING_SIZE / 2 },
   body: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   priceRow: { flexWrap: 'wrap', rowGap: SPACING.xs, paddingRight: RING_SIZE },
-  factsRow: { alignItems: 'flex-end' },
-  facts: { flex: 1 },
+  addressRow: { alignItems: 'baseline' },
+  address: { flex: 1 },
 });
