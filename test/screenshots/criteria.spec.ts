@@ -6,8 +6,8 @@ import { pressButtons } from './support/pressButtons';
 
 const LYON = { scenario: 'family', path: '/searches/lyon?section=criteria' } as const;
 
-function openQuietMenu(page: Page, t: Translator) {
-  return pressButtons(page, t('Options for {name}', { name: t('Quiet', {}, 'criterion') }));
+function openMenu(page: Page, t: Translator, criterionName: string) {
+  return pressButtons(page, t('Options for {name}', { name: t(criterionName, {}, 'criterion') }));
 }
 
 defineScenes('criteria', [
@@ -18,7 +18,7 @@ defineScenes('criteria', [
     path: '/searches/new',
     steps: ({ page, t }) => pressButtons(page, t('Create search')),
   },
-  { name: 'menu', ...LYON, steps: ({ page, t }) => openQuietMenu(page, t) },
+  { name: 'menu', ...LYON, steps: ({ page, t }) => openMenu(page, t, 'Quiet') },
   ...Object.entries({
     'must-have': 'Must-have',
     reorder: 'Reorder',
@@ -27,7 +27,7 @@ defineScenes('criteria', [
     name,
     ...LYON,
     steps: async ({ page, t }: { page: Page; t: Translator }) => {
-      await openQuietMenu(page, t);
+      await openMenu(page, t, 'Quiet');
       await pressButtons(page, new RegExp(t(menuItem)));
     },
   })),
@@ -48,6 +48,23 @@ defineScenes('criteria', [
       await page.getByRole('slider').first().waitFor();
       for (const slider of await page.getByRole('slider').all()) {
         await slider.click({ position: { x: 4, y: 22 } });
+      }
+    },
+  },
+  {
+    name: 'new-member',
+    scenario: 'family',
+    path: '/join/ANNECY74',
+    steps: ({ page, t }) => page.getByRole('tab', { name: t('Criteria') }).click(),
+  },
+  {
+    name: 'empty',
+    scenario: 'local',
+    path: '/searches/rennes?section=criteria',
+    steps: async ({ page, t }) => {
+      for (const name of ['Brightness', 'Shops', 'Value for money']) {
+        await openMenu(page, t, name);
+        await pressButtons(page, t('Delete criterion'), t('Delete'));
       }
     },
   },

@@ -1,4 +1,5 @@
 import { defineScenes } from './support/defineScenes';
+import { pressButtons } from './support/pressButtons';
 
 defineScenes('shell', [
   { name: 'not-found', scenario: 'empty', path: '/no-such-page' },
@@ -8,5 +9,19 @@ defineScenes('shell', [
     path: '/',
     storage: 'unreadable',
     expectedError: /openStores failed/,
+  },
+  {
+    name: 'render-failure',
+    scenario: 'empty',
+    path: '/',
+    expectedError: /getCurrencyCode failed/,
+    steps: async ({ page, t }) => {
+      await page.evaluate(() => {
+        window.previewServices.deviceLocale.getCurrencyCode = () => {
+          throw new Error('getCurrencyCode failed');
+        };
+      });
+      await pressButtons(page, t('New search'));
+    },
   },
 ]);

@@ -2,6 +2,7 @@ import { defineScenes } from './support/defineScenes';
 import { pressButtons } from './support/pressButtons';
 
 const LYON = { scenario: 'family', path: '/searches/lyon' } as const;
+const ZERO_WEIGHTS = { scenario: 'scoring-edge-cases', path: '/searches/nantes' } as const;
 
 defineScenes('visits', [
   { name: 'list', ...LYON },
@@ -43,6 +44,26 @@ defineScenes('visits', [
       await page.getByLabel(t('Address or name')).fill('Rue Paul Bert');
       await page.getByRole('slider').first().getByLabel(/^4 /).click();
       await pressButtons(page, t('Close'), t('Keep draft'));
+    },
+  },
+  {
+    name: 'conflict-and-unsent',
+    scenario: 'sync-problems',
+    path: '/searches/lyon/visits/vitton/rate',
+    network: 'offline',
+    height: 1700,
+    steps: async ({ page, t }) => {
+      await page.getByRole('slider').last().getByLabel(/^5 /).click();
+      await pressButtons(page, t('Done'), /9.visit/);
+    },
+  },
+  { name: 'zero-weights', ...ZERO_WEIGHTS },
+  {
+    name: 'everyone-offer',
+    ...ZERO_WEIGHTS,
+    steps: async ({ page, t }) => {
+      await pressButtons(page, t('Copy from…'));
+      await page.getByRole('dialog').getByRole('radio', { name: 'Alex' }).click();
     },
   },
   { name: 'empty', scenario: 'local', path: '/searches/rennes' },
