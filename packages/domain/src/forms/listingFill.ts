@@ -1,6 +1,6 @@
 import { omit, pickBy } from 'es-toolkit';
 
-import type { VisitFields } from '../entities/visit';
+import type { ListingType, VisitFields } from '../entities/visit';
 import {
   MAX_LISTING_TEXT_LENGTH,
   parseChargesIncluded,
@@ -12,7 +12,18 @@ export interface ListingFill {
   fields: Partial<VisitFields>;
   /** The listing's currency, when its amounts were left out because the search has another. */
   otherCurrency: string | null;
+  /** True when its amounts were left out because the user chose the other listing type. */
+  hasOtherListingType: boolean;
 }
+
+/** The form to fill. */
+export interface ListingFillTarget {
+  currency: string;
+  listingType: ListingType;
+  canFillField: (field: keyof VisitFields) => boolean;
+}
+
+const EMPTY_FILL = { fields: {}, otherCurrency: null, hasOtherListingType: false };
 
 function getOutcome(
   statedFields: Partial<VisitFields>,
@@ -24,25 +35,23 @@ function getOutcome(
   return statedCount === 1 && 'listingUrl' in statedFields ? 'linkOnly' : 'filled';
 }
 
-/** Returns the fields that the copied `text` states and that `canFillField` accepts. */
-export function computeListingFill(
-  text: string,
-  searchCurrency: string,
-  canFillField: (field: keyof VisitFields) => boolean,
-): ListingFill {
-  if (text.trim() === '') return { outcome: 'empty', fields: {}, otherCurrency: null };
-  if (text.length > MAX_LISTING_TEXT_LENGTH) {
-    return { outcome: 'tooLong', fields: {}, otherCurrency: null };
-  }
+/** Returns the fields that the copied `text` states and that `target` accepts. */
+export function computeListingFill(text: string, target: ListingFillTarget): ListingFill {
+  if (text.trim() === '') return { ...EMPTY_FILL, outcome: 'empty' };
+  if (text.length > MAX_LISTING_TEXT_LENGTH) return { ...EMPTY_FILL, outcome: 'tooLong' };
 
-  const { currency = searchCurrency, ...listing } = parseListingText(text);
+  const { currency = target.currency, ...listing } = parseListingText(text);
   const areChargesIncluded = parseChargesIncluded(text);
   const statedFields: Partial<VisitFields> =
     areChargesIncluded === null ? listing : { ...listing, areChargesIncluded };
-  const otherCurrency = currency === searchCurrency ? null : currency;
-  const usableFields = otherCurrency
-    ? omit(statedFields, ['price', 'monthlyCharges'])
-    : statedFields;
-  const fields = pickBy(usableFields, (_value, field) => canFillField(field));
-  return { outcome: getOutcome(statedFields, fields), fields, otherCurrency };
+  const otherCurrency = currency === target.currency ? null : currency;
+  const { listingType = target.listingType } = listing;
+  const hasOtherListingType =
+    listingType !== target.listingType && !target.canFillField('listingType');
+  const usableFields =
+    otherCurrency || hasOtherListingType
+      ? omit(statedFields, ['price', 'monthlyCharges'])
+      : statedFields;
+  const fields = pickBy(usableFields, (_value, field) => target.canFillField(field));
+  return { outcome: getOutcome(statedFields, fields), fields, otherCurrency, hasOtherListingType };
 }

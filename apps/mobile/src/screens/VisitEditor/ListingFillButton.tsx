@@ -36,9 +36,10 @@ export function ListingFillButton({ session, form }: ListingFillButtonProps): Re
   }
 
   function fillFields(text: string): void {
-    const fill = computeListingFill(text, session.search.record.currency, canFillField);
-    const names = Object.keys(fill.fields) as FieldName[];
+    const { currency } = session.search.record;
     const { listingType, visitedAt } = form.state.values;
+    const fill = computeListingFill(text, { currency, listingType, canFillField });
+    const names = Object.keys(fill.fields) as FieldName[];
     const values = formatVisitFormValues(
       { listingType, visitedAt, ...fill.fields },
       formatEditableNumber,

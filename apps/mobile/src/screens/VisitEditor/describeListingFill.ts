@@ -10,9 +10,12 @@ export interface ListingFillMessage {
   tone: Tone;
 }
 
-function selectMessage({ outcome, otherCurrency }: ListingFill, limit: string): MessageDescriptor {
+function selectMessage(fill: ListingFill, limit: string): MessageDescriptor {
+  const { outcome, otherCurrency, hasOtherListingType } = fill;
   if (otherCurrency)
     return msg`The price was left out: it is in ${otherCurrency}, and this search uses another currency.`;
+  if (hasOtherListingType)
+    return msg`The price was left out: this listing does not match your choice of sale or rent.`;
   switch (outcome) {
     case 'filled':
       return msg`Filled in. Check the marked fields.`;
@@ -31,6 +34,6 @@ function selectMessage({ outcome, otherCurrency }: ListingFill, limit: string): 
 
 export function describeListingFill(i18n: I18n, fill: ListingFill): ListingFillMessage {
   const limit = getFormatters(i18n.locale).formatNumber(MAX_LISTING_TEXT_LENGTH);
-  const isComplete = fill.outcome === 'filled' && fill.otherCurrency === null;
+  const isComplete = fill.outcome === 'filled' && !fill.otherCurrency && !fill.hasOtherListingType;
   return { text: i18n._(selectMessage(fill, limit)), tone: isComplete ? 'success' : 'warning' };
 }
