@@ -1,8 +1,13 @@
+import { PHOTO_JPEG_QUALITY } from '@property-visit-notes/domain';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { getImageMetaData, Image } from 'react-native-compressor';
 
-const OUTPUT_OPTIONS = { output: 'jpg', returnableOutputType: 'base64' } as const;
+const OUTPUT_OPTIONS = {
+  output: 'jpg',
+  quality: PHOTO_JPEG_QUALITY,
+  returnableOutputType: 'base64',
+} as const;
 
 /**
  * Returns the image at `sourceUri` as an upright base64 JPEG. Rejects when it cannot be decoded.

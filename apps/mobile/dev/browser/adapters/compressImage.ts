@@ -1,4 +1,4 @@
-const JPEG_QUALITY = 0.8;
+import { PHOTO_JPEG_QUALITY } from '@property-visit-notes/domain';
 
 export interface CompressedImage {
   blob: Blob;
@@ -18,6 +18,6 @@ export async function compressImage(uri: string, maxEdgePx: number): Promise<Com
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
 
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_JPEG_QUALITY });
   return { blob, width, height };
 }
