@@ -47,7 +47,9 @@ export function computeListingFill(text: string, target: ListingFillTarget): Lis
   const otherCurrency = currency === target.currency ? null : currency;
   const { listingType = target.listingType } = listing;
   const hasOtherListingType =
-    listingType !== target.listingType && !target.canFillField('listingType');
+    listingType !== target.listingType &&
+    !target.canFillField('listingType') &&
+    target.canFillField('price');
   const usableFields =
     otherCurrency || hasOtherListingType
       ? omit(statedFields, ['price', 'monthlyCharges'])
