@@ -1,5 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { renderApp } from './renderApp';
+import { type RatedSearch, seedRatedSearch } from './seedRatedSearch';
 import { createSharedSearch } from './sharing';
 
 export const REQUIRED_FACTS = {
@@ -25,4 +27,11 @@ export async function pressStars(criterionName: string, starCountLabel: string) 
 export async function seedSharedVisit() {
   const fixture = await createSharedSearch();
   return { ...fixture, editorUrl: `/searches/${fixture.searchId}/visits/${fixture.visitId}/edit` };
+}
+
+export const NEW_VISIT_URL = '/searches/lyon/visits/new';
+
+export async function openNewVisit(ratedSearch: RatedSearch = {}) {
+  const { phone, search } = await seedRatedSearch(ratedSearch);
+  return { phone, search, app: await renderApp(phone, NEW_VISIT_URL) };
 }

@@ -8,7 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { EmptyState, StatusBarScrim } from '../../components';
 import type { LocalPhoto } from '../../database/localRecords';
-import { listPhotosCoverFirst } from '../../reports/visitContents';
+import { listPhotosCoverFirst } from '../../reports/listPhotosCoverFirst';
 import type { SearchStore } from '../../stores/SearchStore';
 import { createThemedStyles, SPACING } from '../../theme';
 import { PhotoPager } from '../shared/PhotoPager';
