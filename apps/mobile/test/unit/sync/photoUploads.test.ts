@@ -108,8 +108,7 @@ test('the stores open on a full disk after an interrupted upload', async () => {
 });
 
 test('a slow upload does not delay a sync', async () => {
-  const { services, search, visitId, getPhoto, getServerRecords } =
-    await createPhoneWithStalledUpload();
+  const { search, visitId, getPhoto, getServerRecords } = await createPhoneWithStalledUpload();
 
   search.visits.updateVisit(visitId, { price: 230_000 });
   await vi.advanceTimersByTimeAsync(1000);
