@@ -95,6 +95,7 @@ async function runSchedule(steps: Step[]) {
   expect(listRecordIds(phones[0]).sort()).toEqual(expectedIds.sort());
   expect(listLostWords(simulation)).toEqual([]);
   expect(listLostPhotoIds(simulation)).toEqual([]);
+  for (const phone of phones) phone.closeApp();
 }
 
 test(

@@ -66,6 +66,12 @@ export class SyncPhone {
     this.stores = await openStores(this.services);
   }
 
+  /** Frees the database: sql.js can hold only about 1,300 open at once. */
+  closeApp() {
+    this.stores.sync.abortSession();
+    this.services.sqliteExecutor.closeDatabase();
+  }
+
   startScheduling() {
     onTestFinished(this.stores.sync.startScheduling());
   }

@@ -16,4 +16,8 @@ export class SqlJsExecutor implements SqliteExecutor {
       statement.free();
     }
   }
+
+  closeDatabase(): void {
+    this.database.close();
+  }
 }
