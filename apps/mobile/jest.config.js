@@ -25,6 +25,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   // With an empty cache, the first test of a file also compiles the screens that it opens.
   testTimeout: 180_000,
 };
