@@ -14,7 +14,7 @@ defineScenes('advice', [
     ...adviceTab,
     name: 'article',
     height: 2500,
-    steps: ({ page }) => page.getByRole('button', { name: /diagnostics/ }).click(),
+    steps: ({ page }) => page.getByRole('button', { name: /surveys|diagnostics/ }).click(),
   },
   { ...editorArticle, name: 'one-article' },
   {
