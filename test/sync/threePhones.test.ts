@@ -86,7 +86,7 @@ async function runSchedule(steps: Step[]) {
   const { history, phones } = simulation;
 
   for (const scheduledStep of steps) await simulation.runStep(scheduledStep);
-  await simulation.settlePhones();
+  await simulation.syncUntilConverged();
 
   await expectConvergence(...phones);
   const expectedIds = history.createdIds.filter(

@@ -12,7 +12,7 @@ import { spawnServer } from './support/spawnServer';
 
 async function createResources() {
   const resources = await createTestResources();
-  onTestFinished(resources.release);
+  onTestFinished(resources.releaseResources);
   return resources;
 }
 
@@ -112,7 +112,7 @@ describe('the start script', () => {
 describe('the dev script', () => {
   test('creates its database and prints a valid sign-in code', async () => {
     const resources = await createResources();
-    await resources.database.drop();
+    await resources.database.dropDatabase();
     const server = await startProcess('dev', resources);
     const client = new ApiClient(server.url);
     const email = 'lea@example.com';

@@ -56,7 +56,7 @@ export class Simulation {
   }
 
   /** Ends the outages, saves the drafts, and syncs until each phone has seen the others' edits. */
-  async settlePhones() {
+  async syncUntilConverged() {
     for (const phone of this.phones) {
       const { search, stores } = phone;
       stores.sync.runner.setOnline(true);

@@ -1,4 +1,4 @@
-const MAX_CLICK_DISTANCE = 10;
+const MAX_CLICK_DISTANCE_PX = 10;
 
 /** A mouse drag ends with a click, whereas a swipe on a phone presses nothing. */
 export function ignoreClicksAfterDrags(): void {
@@ -8,8 +8,9 @@ export function ignoreClicksAfterDrags(): void {
     'click',
     (event) => {
       const isOnPhoto = event.target instanceof HTMLImageElement;
-      if (isOnPhoto && Math.abs(event.clientX - startX) > MAX_CLICK_DISTANCE)
+      if (isOnPhoto && Math.abs(event.clientX - startX) > MAX_CLICK_DISTANCE_PX) {
         event.stopPropagation();
+      }
     },
     { capture: true },
   );

@@ -77,10 +77,10 @@ describe('useAppNavigation', () => {
 describe('useSave', () => {
   function FailingSaveButton() {
     const save = useSave();
-    const write = () => {
+    const failWrite = () => {
       throw new Error('database or disk is full');
     };
-    return <Button label="Save" onPress={() => save(write)} />;
+    return <Button label="Save" onPress={() => save(failWrite)} />;
   }
 
   test.each([

@@ -5,7 +5,7 @@ import { getProfile, updateProfile } from '../commands/profile';
 import { deleteSession } from '../commands/sessions';
 import { NO_CONTENT_RESPONSE, type Routes } from './Routes';
 
-export const accountRoutes: Routes = async (server) => {
+export const addAccountRoutes: Routes = async (server) => {
   server.delete('/auth/session', {
     schema: { response: NO_CONTENT_RESPONSE },
     handler: async ({ caller }, reply) => {

@@ -8,7 +8,7 @@ import type { Routes } from './Routes';
 
 const querystring = z.object({ locale: localeSchema });
 
-export const articleRoutes: Routes = async (server, { context }) => {
+export const addArticleRoutes: Routes = async (server, { context }) => {
   // Weak, because the same tag is sent with each content encoding.
   await server.register(etag, { weak: true });
 

@@ -17,7 +17,7 @@ import {
 import { listPriorities, updatePriority } from '../commands/priorities';
 import { NO_CONTENT_RESPONSE, type Routes } from './Routes';
 
-export const criterionRoutes: Routes = async (server) => {
+export const addCriterionRoutes: Routes = async (server) => {
   server.get('/searches/:searchId/criteria', {
     schema: { params: searchParamsSchema, response: { 200: criterionSchema.array() } },
     handler: ({ caller, params }) => listCriteria(caller, params.searchId),

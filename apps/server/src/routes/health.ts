@@ -1,6 +1,6 @@
 import { checkHealth } from '../commands/checkHealth';
 import type { Routes } from './Routes';
 
-export const healthRoutes: Routes = async (server, { context }) => {
+export const addHealthRoutes: Routes = async (server, { context }) => {
   server.get('/health', { logLevel: 'warn' }, () => checkHealth(context));
 };

@@ -11,7 +11,7 @@ const CONTENT_SECURITY_POLICY = {
   directives: { defaultSrc: ["'none'"], styleSrc: ["'unsafe-inline'"], frameAncestors: ["'none'"] },
 };
 
-export const joinPageRoutes: Routes = async (server, { storeUrls }) => {
+export const addJoinPageRoutes: Routes = async (server, { storeUrls }) => {
   await server.register(accepts);
   await server.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
 

@@ -29,7 +29,7 @@ export function createSignedPath(context: UserContext, request: PhotoRequest): s
 }
 
 /** The targets of signed URLs. The signature replaces the session token. */
-export const photoFileRoutes: Routes = async (server, { context }) => {
+export const addPhotoFileRoutes: Routes = async (server, { context }) => {
   // The content decides whether a body is a JPEG, whatever its declared type.
   server.removeAllContentTypeParsers();
   server.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>

@@ -13,7 +13,7 @@ import { createPhoto, deletePhoto, listPhotos, updatePhoto } from '../commands/p
 import { createSignedPath } from './photoFiles';
 import { NO_CONTENT_RESPONSE, type Routes } from './Routes';
 
-export const photoRoutes: Routes = async (server, { getPublicUrl }) => {
+export const addPhotoRoutes: Routes = async (server, { getPublicUrl }) => {
   server.get('/searches/:searchId/photos', {
     schema: { params: searchParamsSchema, response: { 200: photoSchema.array() } },
     handler: ({ caller, params }) => listPhotos(caller, params.searchId),

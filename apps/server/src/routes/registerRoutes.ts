@@ -1,31 +1,31 @@
 import type { FastifyInstance } from 'fastify';
 
-import { accountRoutes } from './account';
-import { articleRoutes } from './articles';
-import { criterionRoutes } from './criteria';
-import { healthRoutes } from './health';
-import { joinPageRoutes } from './joinPage';
+import { addAccountRoutes } from './account';
+import { addArticleRoutes } from './articles';
+import { addCriterionRoutes } from './criteria';
+import { addHealthRoutes } from './health';
+import { addJoinPageRoutes } from './joinPage';
 import { registerOpenApi } from './openApi';
-import { photoFileRoutes } from './photoFiles';
-import { photoRoutes } from './photos';
-import { pollRoutes } from './poll';
+import { addPhotoFileRoutes } from './photoFiles';
+import { addPhotoRoutes } from './photos';
+import { addPollRoutes } from './poll';
 import { requireSession } from './requireSession';
 import type { RouteOptions } from './Routes';
-import { searchRoutes } from './searches';
-import { sharingRoutes } from './sharing';
-import { signInRoutes } from './signIn';
-import { visitRoutes } from './visits';
+import { addSearchRoutes } from './searches';
+import { addSharingRoutes } from './sharing';
+import { addSignInRoutes } from './signIn';
+import { addVisitRoutes } from './visits';
 
-const UNVERSIONED_ROUTES = [healthRoutes, joinPageRoutes];
-const PUBLIC_ROUTES = [signInRoutes, articleRoutes];
-const SELF_AUTHENTICATING_ROUTES = [pollRoutes, photoFileRoutes];
+const UNVERSIONED_ROUTES = [addHealthRoutes, addJoinPageRoutes];
+const PUBLIC_ROUTES = [addSignInRoutes, addArticleRoutes];
+const SELF_AUTHENTICATING_ROUTES = [addPollRoutes, addPhotoFileRoutes];
 const SESSION_ROUTES = [
-  accountRoutes,
-  searchRoutes,
-  criterionRoutes,
-  visitRoutes,
-  photoRoutes,
-  sharingRoutes,
+  addAccountRoutes,
+  addSearchRoutes,
+  addCriterionRoutes,
+  addVisitRoutes,
+  addPhotoRoutes,
+  addSharingRoutes,
 ];
 
 export async function registerRoutes(

@@ -11,7 +11,7 @@ import { createSearch, deleteSearch, getSearch, updateSearch } from '../commands
 import { getChanges } from '../commands/sync';
 import { NO_CONTENT_RESPONSE, type Routes } from './Routes';
 
-export const searchRoutes: Routes = async (server) => {
+export const addSearchRoutes: Routes = async (server) => {
   server.post('/searches', {
     schema: { body: searchCreationSchema, response: { 200: searchSchema } },
     handler: ({ caller, body }) => createSearch(caller, body),

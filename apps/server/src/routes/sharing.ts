@@ -23,7 +23,7 @@ function presentInvitation(invitation: StoredInvitation, publicUrl: string): Inv
   return { ...invitation, url: `${publicUrl}/join/${invitation.code}` };
 }
 
-export const sharingRoutes: Routes = async (server, { getPublicUrl }) => {
+export const addSharingRoutes: Routes = async (server, { getPublicUrl }) => {
   server.get('/searches/:searchId/invitations', {
     schema: { params: searchParamsSchema, response: { 200: invitationSchema.array() } },
     handler: async (request) => {

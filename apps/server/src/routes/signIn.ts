@@ -9,7 +9,7 @@ import { refreshSession } from '../commands/sessions';
 import { sendSignInCode, signIn } from '../commands/signIn';
 import { NO_CONTENT_RESPONSE, type Routes } from './Routes';
 
-export const signInRoutes: Routes = async (server, { context, requestLimits }) => {
+export const addSignInRoutes: Routes = async (server, { context, requestLimits }) => {
   const config = { rateLimit: { max: requestLimits.signInRequestsPerMinute } };
 
   server.post('/auth/codes', {

@@ -21,7 +21,7 @@ import {
 } from '../commands/visits';
 import { NO_CONTENT_RESPONSE, type Routes } from './Routes';
 
-export const visitRoutes: Routes = async (server) => {
+export const addVisitRoutes: Routes = async (server) => {
   server.get('/searches/:searchId/visits', {
     schema: { params: searchParamsSchema, response: { 200: visitSchema.array() } },
     handler: ({ caller, params }) => listVisits(caller, params.searchId),

@@ -30,11 +30,11 @@ export async function createTestDatabase() {
     }
   }
 
-  async function drop() {
+  async function dropDatabase() {
     await runMaintenanceQuery(`drop database ${name} with (force)`);
   }
 
-  return { name, url, connect, query, drop };
+  return { name, url, connect, query, dropDatabase };
 }
 
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;

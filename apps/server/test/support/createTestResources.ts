@@ -18,9 +18,9 @@ export async function createTestResources() {
     return paths.filter((path) => path.startsWith(prefix) && path.endsWith('.jpg')).sort();
   }
 
-  async function release() {
+  async function releaseResources() {
     await smtpServer.close();
-    await database.drop();
+    await database.dropDatabase();
     await rm(photoDirectory, { recursive: true });
   }
 
@@ -34,7 +34,7 @@ export async function createTestResources() {
     SIGNING_SECRET: 'test-signing-secret-of-32-characters',
   };
 
-  return { database, smtpServer, photoDirectory, environment, listPhotoKeys, release };
+  return { database, smtpServer, photoDirectory, environment, listPhotoKeys, releaseResources };
 }
 
 export type TestResources = Awaited<ReturnType<typeof createTestResources>>;

@@ -16,7 +16,7 @@ export async function startTestServer({
   isCorsEnabled = false,
   ...overrides
 }: TestServerOptions = {}) {
-  const { database, smtpServer, photoDirectory, environment, listPhotoKeys, release } =
+  const { database, smtpServer, photoDirectory, environment, listPhotoKeys, releaseResources } =
     await createTestResources();
   const logLines: string[] = [];
 
@@ -37,7 +37,7 @@ export async function startTestServer({
   }
 
   let server = await startListening(port).catch(async (error) => {
-    await release();
+    await releaseResources();
     throw error;
   });
   const url = server.listeningOrigin;
@@ -65,7 +65,7 @@ export async function startTestServer({
     },
     async close() {
       await stopListening();
-      await release();
+      await releaseResources();
     },
   };
 }
