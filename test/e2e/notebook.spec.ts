@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { choosePhotos } from './support/choosePhotos';
 import { expect, test } from './support/fixtures';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButtons } from './support/pressButtons';
+import { addCoverPhoto, fillVisitFields, rateCriterion } from './support/visitEditor';
 
 /** Fills in the open Visit editor, saves it, and leaves Visit detail. */
 async function recordVisit(
@@ -13,16 +10,14 @@ async function recordVisit(
   textsByLabel: Record<string, string>,
   starsByCriterionName: Record<string, number>,
 ) {
-  for (const [name, text] of Object.entries({ ...textsByLabel, Floor: '3', Rooms: '2' })) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
-  await pressButton(page, 'Rate');
+  await fillVisitFields(page, textsByLabel);
+  await pressButtons(page, 'Rate');
   await expect(page.getByRole('heading', { name: 'My ratings' })).toBeInViewport();
   for (const [name, stars] of Object.entries(starsByCriterionName)) {
-    await page.getByRole('slider', { name }).getByLabel(`${stars} stars`).click();
+    await rateCriterion(page, name, stars);
   }
-  await pressButton(page, 'Save visit');
-  await pressButton(page, 'Back');
+  await pressButtons(page, 'Save visit');
+  await pressButtons(page, 'Back');
 }
 
 async function expectComparedScores(page: Page, scoresByAddress: Record<string, number>) {
@@ -36,20 +31,19 @@ test('a search with two rated visits is ranked, compared and kept after a reload
   openPhone,
 }) => {
   const page = await openPhone();
-  await pressButton(page, 'Continue without an account');
-  await pressButton(page, 'New search');
-  await pressButton(page, 'Create search');
+  await pressButtons(page, 'Continue without an account');
+  await pressButtons(page, 'New search');
+  await pressButtons(page, 'Create search');
 
-  await pressButton(page, 'Add my first visit');
-  await choosePhotos(page.getByRole('button', { name: 'Gallery' }));
-  await expect(page.getByRole('button', { name: 'Photo 1, cover' })).toBeVisible();
+  await pressButtons(page, 'Add my first visit');
+  await addCoverPhoto(page);
   await recordVisit(
     page,
     { 'Address or name': 'Rue Bonnand', Price: '245 000', Area: '48,5' },
     { Brightness: 5, Shops: 3 },
   );
   await page.getByRole('tab', { name: 'Visits' }).click();
-  await pressButton(page, 'Add visit');
+  await pressButtons(page, 'Add visit');
   await recordVisit(
     page,
     { 'Address or name': 'Cours Vitton', Price: '310000', Area: '62' },
@@ -72,10 +66,10 @@ test('a search with two rated visits is ranked, compared and kept after a reload
 test('a failed Save scrolls back to the first error', async ({ openPhone }) => {
   const page = await openPhone('/searches/lyon/visits/new', { scenario: 'family' });
   const addressField = page.getByRole('textbox', { name: 'Address or name' });
-  await pressButton(page, 'Rate');
+  await pressButtons(page, 'Rate');
   await expect(addressField).not.toBeInViewport();
 
-  await pressButton(page, 'Save visit');
+  await pressButtons(page, 'Save visit');
 
   await expect(addressField).toBeFocused();
   await expect(page.getByText('Fill in this field')).toBeInViewport();

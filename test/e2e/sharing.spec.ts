@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { pressButtons } from '../screenshots/support/pressButtons';
 import { choosePhotos } from './support/choosePhotos';
 import { expect, test } from './support/fixtures';
+import { pressButtons } from './support/pressButtons';
+import { addCoverPhoto, fillVisitFields, rateCriterion } from './support/visitEditor';
 
 /** A change reaches the other phone at its next poll, and polls are 15 seconds apart. */
 const expectAfterSync = expect.configure({ timeout: 50_000 });
@@ -27,25 +28,11 @@ async function copyInvitation(page: Page) {
   return page.evaluate<string>('navigator.clipboard.readText()');
 }
 
-function rateBrightness(page: Page, stars: number) {
-  return page.getByRole('slider', { name: 'Brightness' }).getByLabel(`${stars} stars`).click();
-}
-
 async function recordVisitWithPhoto(page: Page) {
   await pressButtons(page, 'Add my first visit');
-  await choosePhotos(page.getByRole('button', { name: 'Gallery' }));
-  await expect(page.getByRole('button', { name: 'Photo 1, cover' })).toBeVisible();
-  const textsByLabel = {
-    'Address or name': 'Rue Bonnand',
-    Price: '245000',
-    Area: '48',
-    Floor: '3',
-    Rooms: '2',
-  };
-  for (const [name, text] of Object.entries(textsByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
-  await rateBrightness(page, 4);
+  await addCoverPhoto(page);
+  await fillVisitFields(page, { 'Address or name': 'Rue Bonnand', Price: '245000', Area: '48' });
+  await rateCriterion(page, 'Brightness', 4);
   await pressButtons(page, 'Save visit');
 }
 
@@ -81,7 +68,7 @@ test('two accounts share a search and see each other’s photo and score', async
   await pressButtons(alex, 'Photo');
   await choosePhotos(alex.getByRole('button', { name: 'Choose from gallery' }));
   await pressButtons(alex, 'Rate this visit');
-  await rateBrightness(alex, 2);
+  await rateCriterion(alex, 'Brightness', 2);
 
   await expectAfterSync(camille.getByRole('radio', { name: /^Alex, .*\b40 out/ })).toBeVisible();
   await expectLastPhotoLoaded(camille, 2);

@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 import { MAX_ATTEMPTS_PER_SIGN_IN_CODE } from '@property-visit-notes/domain';
 
 import { FAKE_SIGN_IN_CODE } from '../../apps/mobile/dev/fakes/backend/FakeAccounts';
+import { pressButtons } from '../e2e/support/pressButtons';
 import type { Translator } from './support/createTranslator';
 import { defineScenes } from './support/defineScenes';
-import { pressButtons } from './support/pressButtons';
 
 async function requestCode(page: Page, t: Translator) {
   // Stops the countdown of the resend button.

@@ -1,12 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import type { Translator } from './support/createTranslator';
-import { defineScenes } from './support/defineScenes';
-
-interface Tools {
-  page: Page;
-  t: Translator;
-}
+import { defineScenes, type SceneContext } from './support/defineScenes';
 
 const EDGE_CASES = {
   scenario: 'scoring-edge-cases',
@@ -15,11 +7,11 @@ const EDGE_CASES = {
 const FAMILY = { scenario: 'family', path: '/searches/lyon?section=compare' } as const;
 const LONG_TEXT = { scenario: 'long-text', path: '/searches/long?section=compare' } as const;
 
-function openPicker({ page, t }: Tools) {
+function openPicker({ page, t }: SceneContext) {
   return page.getByRole('button', { name: t('Change visits') }).click();
 }
 
-async function addFourthVisit({ page, t }: Tools, name?: string) {
+async function addFourthVisit({ page, t }: SceneContext, name?: string) {
   await openPicker({ page, t });
   await page.getByRole('checkbox', { name, checked: false }).first().click();
   await page.getByRole('button', { name: t('Compare'), exact: true }).click();
@@ -32,7 +24,7 @@ defineScenes('compare', [
     name: 'four-visits',
     ...FAMILY,
     height: 2300,
-    steps: (tools) => addFourthVisit(tools, 'Gambetta'),
+    steps: (context) => addFourthVisit(context, 'Gambetta'),
   },
   {
     name: 'everyone',

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { pressButtons } from '../e2e/support/pressButtons';
 import type { Translator } from './support/createTranslator';
-import { defineScenes } from './support/defineScenes';
-import { pressButtons } from './support/pressButtons';
+import { defineScenes, type SceneContext } from './support/defineScenes';
 
 const LYON = { scenario: 'family', path: '/searches/lyon?section=criteria' } as const;
 
@@ -26,7 +26,7 @@ defineScenes('criteria', [
   }).map(([name, menuItem]) => ({
     name,
     ...LYON,
-    steps: async ({ page, t }: { page: Page; t: Translator }) => {
+    steps: async ({ page, t }: SceneContext) => {
       await openMenu(page, t, 'Quiet');
       await pressButtons(page, new RegExp(t(menuItem)));
     },

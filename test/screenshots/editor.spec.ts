@@ -1,23 +1,17 @@
-import type { Page } from '@playwright/test';
-
 import { choosePhotos } from '../e2e/support/choosePhotos';
-import type { Translator } from './support/createTranslator';
-import { defineScenes } from './support/defineScenes';
-
-type Tools = { page: Page; t: Translator };
+import { defineScenes, type SceneContext } from './support/defineScenes';
 
 const NEW_VISIT = { scenario: 'family', path: '/searches/lyon/visits/new' } as const;
 const SAVED_VISIT = { scenario: 'family', path: '/searches/lyon/visits/austerlitz/edit' } as const;
 
 function createListingSteps(listingText: string) {
-  return async ({ page, t }: Tools) => {
-    await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  return async ({ page, t }: SceneContext) => {
     await page.evaluate((text) => navigator.clipboard.writeText(text), listingText);
     await page.getByRole('button', { name: t('Fill in from a copied listing') }).click();
   };
 }
 
-async function typeAddress({ page, t }: Tools) {
+async function typeAddress({ page, t }: SceneContext) {
   const addressField = page.getByRole('textbox', { name: t('Address or name') });
   await addressField.click();
   await addressField.fill('Rue Chevreul, Jean Macé');

@@ -1,5 +1,5 @@
+import { pressButtons } from '../e2e/support/pressButtons';
 import { defineScenes } from './support/defineScenes';
-import { pressButtons } from './support/pressButtons';
 
 const AUSTERLITZ = '/searches/lyon/visits/austerlitz/photos';
 

@@ -1,8 +1,8 @@
 import { test } from '@playwright/test';
 
 import { openPreview } from '../e2e/support/openPreview';
+import { pressButtons } from '../e2e/support/pressButtons';
 import { createTranslator } from './support/createTranslator';
-import { pressButtons } from './support/pressButtons';
 
 const REPORTS = [
   { name: 'typical', scenario: 'family', path: '/searches/lyon/visits/austerlitz' },

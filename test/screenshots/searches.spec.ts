@@ -4,9 +4,9 @@ import { range } from 'es-toolkit';
 
 import { FAKE_SIGN_IN_CODE } from '../../apps/mobile/dev/fakes/backend/FakeAccounts';
 import { buildSearchFields } from '../../packages/domain/test/factories';
+import { pressButtons } from '../e2e/support/pressButtons';
 import type { Translator } from './support/createTranslator';
 import { defineScenes } from './support/defineScenes';
-import { pressButtons } from './support/pressButtons';
 
 async function signIn(page: Page, t: Translator) {
   await page.getByLabel(t('Email'), { exact: true }).fill('dominique@example.com');

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@property-visit-notes/protocol';
 
+import { pressButtons } from '../e2e/support/pressButtons';
 import { defineScenes } from './support/defineScenes';
-import { pressButtons } from './support/pressButtons';
 
 const REFUSAL_CODES_BY_SCENE_NAME: Record<string, ErrorCode> = {
   used: 'invitation_used',

@@ -1,5 +1,5 @@
+import { pressButtons } from '../e2e/support/pressButtons';
 import { defineScenes } from './support/defineScenes';
-import { pressButtons } from './support/pressButtons';
 
 defineScenes('shell', [
   { name: 'not-found', scenario: 'empty', path: '/no-such-page' },

@@ -1,6 +1,6 @@
 import { choosePhotos } from '../e2e/support/choosePhotos';
+import { pressButtons } from '../e2e/support/pressButtons';
 import { defineScenes } from './support/defineScenes';
-import { pressButtons } from './support/pressButtons';
 
 const LYON = '/searches/lyon/visits';
 const AUSTERLITZ = { scenario: 'family', path: `${LYON}/austerlitz` } as const;

@@ -1,5 +1,5 @@
+import { pressButtons } from '../e2e/support/pressButtons';
 import { defineScenes } from './support/defineScenes';
-import { pressButtons } from './support/pressButtons';
 
 const LYON = { scenario: 'family', path: '/searches/lyon' } as const;
 const ZERO_WEIGHTS = { scenario: 'scoring-edge-cases', path: '/searches/nantes' } as const;

@@ -9,6 +9,11 @@ import { createTranslator, type Translator } from './createTranslator';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const STABILITY_INTERVAL_MS = 300;
 
+export interface SceneContext {
+  page: Page;
+  t: Translator;
+}
+
 interface Scene extends Pick<PreviewOptions, 'camera' | 'network' | 'storage'> {
   name: string;
   scenario: NonNullable<PreviewOptions['scenario']>;
@@ -17,7 +22,7 @@ interface Scene extends Pick<PreviewOptions, 'camera' | 'network' | 'storage'> {
   height?: number;
   /** Matches an error that the scene is meant to log. */
   expectedError?: RegExp;
-  steps?: (tools: { page: Page; t: Translator }) => Promise<unknown>;
+  steps?: (context: SceneContext) => Promise<unknown>;
 }
 
 /** Captures until two consecutive screenshots are equal, so images and animations have finished. */
