@@ -20,7 +20,7 @@ interface ResultCardProps {
 export function ResultCard({ label, result }: ResultCardProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const valueText = result?.valueText ?? NO_RESULT_TEXT;
+  const valueText = formatHeadlineValue(result);
 
   return (
     <View accessible style={styles.card}>
@@ -75,10 +75,15 @@ export function CompactResultCard({ label, result }: ResultCardProps): ReactNode
         adjustsFontSizeToFit
         style={styles.compactValue}
       >
-        {result?.valueText ?? NO_RESULT_TEXT}
+        {formatHeadlineValue(result)}
       </Text>
     </Row>
   );
+}
+
+/** Widens the French group separator (U+202F), which is barely visible in the serif typeface. */
+function formatHeadlineValue(result: CalculatorResult | null): string {
+  return result?.valueText.replaceAll('\u202F', '\u00A0') ?? NO_RESULT_TEXT;
 }
 
 function ProportionBar({ result }: Pick<ResultCardProps, 'result'>): ReactNode {
