@@ -10,7 +10,7 @@ import { Badge, IconButton, Row, Text, WeightSlider } from '../../components';
 import { useSave } from '../../hooks/useSave';
 import { getWeightLabel } from '../../i18n/labels';
 import type { SearchStore } from '../../stores/SearchStore';
-import { SPACING } from '../../theme';
+import { MIN_TOUCH_SIZE, SPACING, TEXT_STYLES } from '../../theme';
 import { getMustHaveLabel } from './getMustHaveLabel';
 
 interface CriterionRowProps {
@@ -75,12 +75,19 @@ export const CriterionRow = observer(function CriterionRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg },
   // The menu button's touch target is larger than its icon.
-  heading: { gap: 0, marginRight: -SPACING.md, marginBottom: -SPACING.sm },
+  heading: {
+    alignItems: 'flex-start',
+    gap: 0,
+    marginRight: -SPACING.md,
+    marginBottom: -SPACING.sm,
+  },
   texts: {
     flex: 1,
     flexWrap: 'wrap',
     rowGap: 0,
-    paddingVertical: SPACING.sm,
+    // Aligns the name's first line with the menu button's icon.
+    paddingTop: (MIN_TOUCH_SIZE - TEXT_STYLES.body.lineHeight) / 2,
+    paddingBottom: SPACING.xs,
   },
   name: { maxWidth: '100%' },
   // As wide as the longest label, so that a drag does not change how the row wraps.

@@ -15,7 +15,7 @@ import { VisitCover } from '../shared/VisitCover';
 const TILE_COUNT = 3;
 const COVER_HEIGHT = 48;
 const ADDRESS_LINE_COUNT = 2;
-const CAPTION_HEIGHT = ADDRESS_LINE_COUNT * TEXT_STYLES.small.lineHeight + SPACING.xs;
+const CAPTION_HEIGHT = ADDRESS_LINE_COUNT * TEXT_STYLES.small.lineHeight + SPACING.sm;
 
 /** Keeps its height whatever the ranking, so that the sliders below do not move during a drag. */
 export const TopThree = observer(function TopThree({ search }: { search: SearchStore }): ReactNode {
