@@ -20,7 +20,7 @@ interface TableHeaderProps extends Comparison {
 export function TableHeader({ search, columns, corner }: TableHeaderProps): ReactNode {
   const { t } = useLingui();
   const openVisit = useOpenVisit();
-  const { isStacked, labelWidth, columnWidth } = useTableLayout();
+  const { isStacked, hasWideColumns, labelWidth, columnWidth } = useTableLayout();
   const visits = columns.map(({ visit }) => visit);
 
   return (
@@ -37,7 +37,13 @@ export function TableHeader({ search, columns, corner }: TableHeaderProps): Reac
             visit={visit}
             style={[styles.cover, !isVisitEligible(visit) && styles.dimmed]}
           />
-          <Text variant="small" weight="semibold" align="center" numberOfLines={3}>
+          <Text
+            variant="small"
+            weight="semibold"
+            align="center"
+            numberOfLines={3}
+            style={isStacked && !hasWideColumns && styles.condensed}
+          >
             {shortenAddress(visit, visits)}
           </Text>
           {!isVisitEligible(visit) && (
@@ -57,4 +63,6 @@ const styles = StyleSheet.create({
   column: { gap: SPACING.xs, padding: CELL_MARGIN },
   cover: { height: 48, borderRadius: RADIUS.input },
   dimmed: { opacity: 0.5 },
+  // Fits a word of about twelve letters on one line of the narrowest column.
+  condensed: { letterSpacing: -0.4 },
 });

@@ -165,6 +165,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   text: { flexShrink: 1 },
   cell: {
+    gap: 2,
     margin: CELL_MARGIN,
     paddingVertical: 6,
     borderRadius: RADIUS.input,
