@@ -2,10 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import { round } from 'es-toolkit';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Columns, Text } from '../../components';
+import { Text } from '../../components';
 import { useFormatters } from '../../i18n/formatters';
+import { SPACING } from '../../theme';
 import { InsightCard, type ListingProps } from './InsightCard';
 
 /** The median price and area, against the budget and the target area. */
@@ -45,7 +46,7 @@ export const TypicalHomeCard = observer(function TypicalHomeCard({
       title={isRental ? t`The typical rental` : t`The typical home for sale`}
       description={t`The middle values of ${homeCount} homes.`}
     >
-      <Columns minColumnWidth={136}>
+      <View style={styles.figures}>
         <Figure
           label={isRental ? t`Rent with charges` : t`Price`}
           value={formatPrice({ price, listingType }, currency)}
@@ -58,7 +59,7 @@ export const TypicalHomeCard = observer(function TypicalHomeCard({
             targetArea === null ? null : describeAreaDifference(round(areaM2 - targetArea, 2))
           }
         />
-      </Columns>
+      </View>
     </InsightCard>
   );
 });
@@ -71,7 +72,7 @@ interface FigureProps {
 
 function Figure({ label, value, comparison }: FigureProps): ReactNode {
   return (
-    <View accessible>
+    <View accessible style={styles.figure}>
       <Text variant="caption" weight="medium" color="textSecondary">
         {label}
       </Text>
@@ -80,3 +81,13 @@ function Figure({ label, value, comparison }: FigureProps): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    rowGap: SPACING.md,
+  },
+  figure: { flexGrow: 1, maxWidth: '100%' },
+});
