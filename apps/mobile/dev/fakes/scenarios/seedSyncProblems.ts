@@ -74,7 +74,7 @@ function seedRemovedVisit({ database, selectText, getDateTime }: ProblemContext)
     .values({
       kind: 'visitRemoved',
       searchId: 'lyon',
-      searchTitle: selectText('Our flat in Lyon', 'Notre appartement à Lyon'),
+      searchTitle: selectText('Our flat in Lyon', 'Notre appart à Lyon'),
       draftId: 'paul-bert',
       addressLabel,
       unsentTexts: [],

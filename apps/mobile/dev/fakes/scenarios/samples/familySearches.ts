@@ -5,7 +5,7 @@ export function buildLyonSearch(context: SampleContext): SampleSearch {
   const { selectText, getDateTime } = context;
   return {
     id: 'lyon',
-    title: selectText('Our flat in Lyon', 'Notre appartement à Lyon'),
+    title: selectText('Our flat in Lyon', 'Notre appart à Lyon'),
     goal: 'buy',
     city: 'Lyon',
     budget: 350_000,
