@@ -1,34 +1,12 @@
-import { searchFormSchema } from '@property-visit-notes/domain';
-import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { type ReactNode, useState } from 'react';
-import { AccessibilityInfo, Platform, TextInput } from 'react-native';
+import { fireEvent, renderHook, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-import {
-  ConfirmSheet,
-  ScoreRing,
-  Screen,
-  StarRating,
-  useAnnouncement,
-  useSchemaForm,
-  WeightSlider,
-} from '../../src/components';
+import { ScoreRing, StarRating, useAnnouncement, WeightSlider } from '../../src/components';
 import { Stepper } from '../../src/components/Stepper';
-import { UiProviders } from '../../src/shell/UiProviders';
 import { advanceTimers } from '../support/renderApp';
+import { pressButton, renderControl } from '../support/renderControl';
 
 beforeEach(() => jest.useFakeTimers());
-
-function renderControl(control: ReactNode) {
-  return render(
-    <UiProviders locale="en" appearance="light">
-      {control}
-    </UiProviders>,
-  );
-}
-
-function pressButton(name: string) {
-  return fireEvent.press(screen.getByRole('button', { name }));
-}
 
 function adjustWithScreenReader(actionName: string) {
   return fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
@@ -123,150 +101,5 @@ describe('useAnnouncement', () => {
     await advanceTimers(1000);
 
     expect(announce.mock.calls.map(([message]) => message)).toEqual(expectedMessages);
-  });
-});
-
-describe('a sheet', () => {
-  function DeletionSheet({ onConfirm }: { onConfirm: () => void }) {
-    const [name, setName] = useState<string | null>('Quiet');
-    return (
-      <ConfirmSheet
-        isOpen={name !== null}
-        onClose={() => setName(null)}
-        title={`Delete ${name}?`}
-        confirmLabel="Delete"
-        onConfirm={onConfirm}
-      />
-    );
-  }
-
-  async function openSheet() {
-    const onConfirm = jest.fn();
-    await renderControl(<DeletionSheet onConfirm={onConfirm} />);
-    return onConfirm;
-  }
-
-  test('runs the chosen action only after it has closed', async () => {
-    const onConfirm = await openSheet();
-
-    await pressButton('Delete');
-    expect(onConfirm).not.toHaveBeenCalled();
-    await advanceTimers(500);
-
-    expect(screen.queryByRole('heading')).not.toBeOnTheScreen();
-    expect(onConfirm).toHaveBeenCalledTimes(1);
-  });
-
-  test('keeps its content while it closes', async () => {
-    await openSheet();
-
-    await pressButton('Cancel');
-
-    expect(screen.getByRole('heading')).toHaveTextContent('Delete Quiet?');
-  });
-
-  test('ignores a tap while it closes', async () => {
-    const onConfirm = await openSheet();
-
-    await pressButton('Cancel');
-    await pressButton('Delete');
-    await advanceTimers(500);
-
-    expect(onConfirm).not.toHaveBeenCalled();
-  });
-
-  test('closes on Android’s back button', async () => {
-    await openSheet();
-
-    await fireEvent(screen.getByLabelText('Delete Quiet?'), 'requestClose');
-    await advanceTimers(500);
-
-    expect(screen.queryByRole('heading')).not.toBeOnTheScreen();
-  });
-});
-
-describe('a form', () => {
-  function SearchForm({ onSubmit }: { onSubmit: () => boolean }) {
-    const form = useSchemaForm({
-      schema: searchFormSchema.pick({ budget: true, targetArea: true }),
-      defaultValues: { budget: '', targetArea: '' },
-      onSubmit,
-    });
-    return (
-      <Screen
-        bottomBar={
-          <form.AppForm>
-            <form.SubmitButton label="Save" />
-          </form.AppForm>
-        }
-      >
-        <form.AppField name="targetArea">
-          {(field) => <field.NumberField label="Area" quantityType="area" />}
-        </form.AppField>
-        <form.AppField name="budget">
-          {(field) => <field.NumberField label="Budget" quantityType="amount" />}
-        </form.AppField>
-      </Screen>
-    );
-  }
-
-  async function submitForm({ area = '48,5', budget = '245 000', isSaved = true } = {}) {
-    const onSubmit = jest.fn(() => isSaved);
-    await renderControl(<SearchForm onSubmit={onSubmit} />);
-    await fireEvent.changeText(screen.getByLabelText('Budget'), budget);
-    await fireEvent.changeText(screen.getByLabelText('Area'), area);
-    await pressSave();
-    return onSubmit;
-  }
-
-  async function pressSave() {
-    await pressButton('Save');
-    await advanceTimers(50);
-  }
-
-  test('submits the parsed values', async () => {
-    const onSubmit = await submitForm();
-
-    expect(onSubmit).toHaveBeenCalledWith({ budget: 245_000, targetArea: 48.5 });
-  });
-
-  test('shows an error and submits nothing when a value is invalid', async () => {
-    const onSubmit = await submitForm({ area: '0' });
-
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter an area above 0');
-    expect(onSubmit).not.toHaveBeenCalled();
-  });
-
-  test('focuses the topmost invalid field at each failed submit', async () => {
-    const focus = jest.mocked(TextInput.prototype.focus).mockClear();
-
-    await submitForm({ area: '0', budget: '0' });
-    await pressSave();
-
-    expect(focus.mock.contexts.map((input) => input.props['aria-label'])).toEqual(['Area', 'Area']);
-  });
-
-  test('removes an error as soon as the value is corrected', async () => {
-    await submitForm({ area: '0' });
-
-    await fireEvent.changeText(screen.getByLabelText('Area'), '60');
-
-    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
-  });
-
-  test('saves once on a double tap', async () => {
-    const onSubmit = await submitForm();
-
-    await pressSave();
-
-    expect(onSubmit).toHaveBeenCalledTimes(1);
-  });
-
-  test('submits the same values again after a failed save', async () => {
-    const onSubmit = await submitForm({ isSaved: false });
-
-    await pressSave();
-
-    expect(onSubmit).toHaveBeenCalledTimes(2);
   });
 });
